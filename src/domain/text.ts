@@ -1,0 +1,26 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Trims `text` and collapses each run of whitespace to one space. */
+export function normalizeText(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Counts the grapheme clusters of the normalized `text`, so an emoji sequence counts as 1. */
+export function countCharacters(text: string): number {
+  return countGraphemes(normalizeText(text));
+}
+
+/** Code points of digit zero: Arabic-Indic, Persian, Devanagari, Bengali, Thai and Myanmar. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50, 0x1040];
+
+function toAsciiDigit(character: string): string {
+  const codePoint = character.charCodeAt(0);
+  const zeroCodePoint = ZERO_CODE_POINTS.find((zero) => codePoint >= zero && codePoint <= zero + 9);
+  return zeroCodePoint === undefined ? character : String(codePoint - zeroCodePoint);
+}
+
+/** Parses a non-negative integer typed on a localized number pad. Returns null for other text. */
+export function parseWholeNumber(text: string): number | null {
+  const digits = [...text.normalize('NFKC').trim()].map(toAsciiDigit).join('');
+  return /^\d+$/.test(digits) ? Number(digits) : null;
+}
