@@ -1,0 +1,9 @@
+export interface LocaleSettings {
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+}
+
+export interface Locale {
+  getSettings(): LocaleSettings;
+}
