@@ -1,0 +1,41 @@
+import type { PermissionKind } from '~/domain/permission';
+import { reconcileState } from '~/features/reconcile/reconcileState';
+import { runStep } from '~/features/reconcile/runStep';
+import type { AppContext } from '~/state/appContext';
+
+import { refreshDeviceSettings } from './refreshDeviceSettings';
+
+/**
+ * Prompts, in order, for each of `kinds` that was never requested. Resolves once the store holds
+ * the resulting statuses, and never rejects.
+ */
+export async function requestPermissions(
+  context: AppContext,
+  kinds: readonly PermissionKind[],
+): Promise<void> {
+  const { blockEnforcer, permissions } = context.services;
+  try {
+    for (const kind of kinds) {
+      await (kind === 'screenTime' ? blockEnforcer.requestPermission() : permissions.request(kind));
+    }
+  } catch (error) {
+    await reconcileState(context);
+    await runStep(context, 'permissions', () => Promise.reject(error));
+    return;
+  }
+  void reconcileState(context);
+  await runStep(context, 'permissions', refreshDeviceSettings);
+}
+
+/** Prompts for `kinds` if any was never requested. iOS prompts once, so otherwise opens Settings. */
+export async function enablePermissions(
+  context: AppContext,
+  kinds: readonly PermissionKind[],
+): Promise<void> {
+  const { permissions } = context.store.getState();
+  if (kinds.some((kind) => permissions === null || permissions[kind] === 'undetermined')) {
+    await requestPermissions(context, kinds);
+  } else {
+    await context.services.permissions.openSettings();
+  }
+}

@@ -1,0 +1,63 @@
+import { min } from 'date-fns/min';
+
+import { getNextBlockerDeadline } from '~/features/blocker/getNextBlockerDeadline';
+import { getNextWakeDeadline } from '~/features/wake/getNextWakeDeadline';
+import { getNextWindDownDeadline } from '~/features/windDown/getNextWindDownDeadline';
+import type { LifecycleState } from '~/services/appLifecycle';
+import type { Unsubscribe } from '~/services/subscription';
+import type { AppContext } from '~/state/appContext';
+import type { AppState } from '~/state/appStore';
+import { selectActiveWakeEvent } from '~/state/selectors';
+
+import { reconcileState } from './reconcileState';
+
+function getNextDeadline(state: AppState, now: Date): Date | null {
+  // In the background the process runs only while the alarm sound plays.
+  if (state.foregroundedAt === null && selectActiveWakeEvent(state) === null) return null;
+  const deadlines = [
+    getNextWakeDeadline(state, now),
+    getNextBlockerDeadline(state, now),
+    getNextWindDownDeadline(state, now),
+  ].filter((deadline) => deadline !== null);
+  return deadlines.length > 0 ? min(deadlines) : null;
+}
+
+/** Runs reconcileState now, on each lifecycle change, on reported usage and at each deadline. */
+export function startReconciliation(context: AppContext): Unsubscribe {
+  const { store } = context;
+  const { appLifecycle, blockEnforcer, clock } = context.services;
+  let cancelTimer: Unsubscribe | undefined;
+
+  function runReconciliation(): void {
+    void reconcileState(context);
+  }
+
+  function restartTimer(): void {
+    cancelTimer?.();
+    const state = store.getState();
+    const nowMs = clock.getNow().getTime();
+    // Measured from the last reconciliation, so that a deadline that has just passed is not lost.
+    const deadline = getNextDeadline(state, new Date(state.wakeCheckpoint?.epochMs ?? nowMs));
+    if (deadline !== null) {
+      cancelTimer = clock.setTimeout(runReconciliation, Math.max(0, deadline.getTime() - nowMs));
+    }
+  }
+
+  function handleLifecycleChange(lifecycleState: LifecycleState): void {
+    const foregroundedAt = store.getState().foregroundedAt ?? clock.getNow();
+    store.setState({ foregroundedAt: lifecycleState === 'background' ? null : foregroundedAt });
+    runReconciliation();
+  }
+
+  const subscriptions = [
+    store.subscribe(restartTimer),
+    appLifecycle.subscribe(handleLifecycleChange),
+    blockEnforcer.subscribeToUsage(runReconciliation),
+  ];
+  handleLifecycleChange(appLifecycle.getState());
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    cancelTimer?.();
+  };
+}

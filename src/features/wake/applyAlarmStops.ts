@@ -1,0 +1,65 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfSecond } from 'date-fns/startOfSecond';
+
+import type { Alarm } from '~/domain/alarm';
+import { appendWakeEvents } from '~/domain/dueWakeEvents';
+import {
+  createWakeEvent,
+  isWakeEventExpired,
+  type MissionProgress,
+  type WakeEvent,
+} from '~/domain/wakeEvent';
+import type { AlarmSchedulerStatus, AlarmStop } from '~/services/alarmScheduler';
+import type { AppContext } from '~/state/appContext';
+
+import { reportLatestSkip, skipWakeEvents } from './skipWakeEvents';
+import { disableFiredAlarms } from './updateWakeEvents';
+
+const DISMISSAL_TIMEOUT_MINUTES = 5;
+
+/** A stop proves that its alarm rang, also where a time zone or clock change hides the occurrence. */
+function listLoggedEvents(alarms: readonly Alarm[], stops: readonly AlarmStop[]): WakeEvent[] {
+  return alarms.flatMap((alarm) =>
+    stops
+      .filter((stop) => stop.alarmId === alarm.id)
+      .filter((stop) => Date.parse(stop.scheduledAt) > Date.parse(alarm.activeSince))
+      .map((stop) => createWakeEvent(alarm, stop.scheduledAt)),
+  );
+}
+
+/** Dismissed: stopped, with no retry alarm, and not shown within DISMISSAL_TIMEOUT_MINUTES. */
+function isDismissed(
+  event: WakeEvent,
+  status: AlarmSchedulerStatus,
+  progress: MissionProgress | null,
+  now: Date,
+): boolean {
+  const lastStop = status.stops.findLast(
+    (stop) => stop.alarmId === event.alarmId && stop.stoppedAt >= new Date(event.scheduledAt),
+  );
+  if (lastStop === undefined || status.retryAlarm !== null || status.isRinging) return false;
+  const wasShown =
+    progress !== null && new Date(progress.lastShownAt) >= startOfSecond(lastStop.stoppedAt);
+  return !wasShown && now > addMinutes(lastStop.stoppedAt, DISMISSAL_TIMEOUT_MINUTES);
+}
+
+/** Creates the wake events that only `status.stops` records, and skips the dismissed ones. */
+export function applyAlarmStops(
+  { services, store }: AppContext,
+  status: AlarmSchedulerStatus,
+): void {
+  if (status.stops.length === 0) return;
+  const { alarms, wakeEvents, missionProgress } = store.getState();
+  const now = services.clock.getNow();
+
+  const loggedEvents = listLoggedEvents(alarms, status.stops);
+  store.setState({
+    wakeEvents: appendWakeEvents(wakeEvents, loggedEvents),
+    alarms: disableFiredAlarms(alarms, loggedEvents),
+  });
+  skipWakeEvents(
+    store,
+    (event) => isWakeEventExpired(event, now) || isDismissed(event, status, missionProgress, now),
+  );
+  reportLatestSkip(store);
+}

@@ -1,0 +1,51 @@
+import type { Alarm } from '~/domain/alarm';
+import { isOneTimeAlarm } from '~/domain/alarmSchedule';
+import { appendWakeEvents, listDueWakeEvents } from '~/domain/dueWakeEvents';
+import { isWakeEventExpired, type WakeEvent } from '~/domain/wakeEvent';
+import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
+import type { AppContext } from '~/state/appContext';
+
+import { reportLatestSkip, skipWakeEvents } from './skipWakeEvents';
+
+/** Disables each one-time alarm that has an event in `dueEvents`. Returns `alarms` itself if none has. */
+export function disableFiredAlarms(alarms: Alarm[], dueEvents: readonly WakeEvent[]): Alarm[] {
+  function hasFired(alarm: Alarm): boolean {
+    return (
+      alarm.enabled &&
+      isOneTimeAlarm(alarm) &&
+      dueEvents.some((event) => event.alarmId === alarm.id)
+    );
+  }
+  if (!alarms.some(hasFired)) return alarms;
+  return alarms.map((alarm) =>
+    hasFired(alarm)
+      ? { ...alarm, enabled: false, systemAlarmId: null, refusalReason: null }
+      : alarm,
+  );
+}
+
+/** Creates the wake events that came due since `wakeCheckpoint`, and skips the expired ones. */
+export function updateWakeEvents({ services, store }: AppContext): void {
+  const { alarms, wakeEvents, wakeCheckpoint, foregroundedAt } = store.getState();
+  const checkpoint = readCheckpoint(services.clock);
+  const now = new Date(checkpoint.epochMs);
+
+  /** An alarm that is not scheduled with the system rings only while the app is open. */
+  function hasRung(event: WakeEvent): boolean {
+    const isScheduled = alarms.some(
+      (alarm) => alarm.id === event.alarmId && alarm.systemAlarmId !== null,
+    );
+    return (
+      isScheduled || (foregroundedAt !== null && new Date(event.scheduledAt) >= foregroundedAt)
+    );
+  }
+
+  const dueEvents = alarms.flatMap((alarm) => listDueWakeEvents(alarm, wakeCheckpoint, checkpoint));
+  store.setState({
+    wakeEvents: appendWakeEvents(wakeEvents, dueEvents.filter(hasRung)),
+    alarms: disableFiredAlarms(alarms, dueEvents),
+    wakeCheckpoint: checkpoint,
+  });
+  skipWakeEvents(store, (event) => isWakeEventExpired(event, now));
+  reportLatestSkip(store);
+}
