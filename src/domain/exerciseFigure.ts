@@ -1,6 +1,7 @@
 import type { Exercise } from './mission';
 import type { Joint, Joints } from './pose';
-import { type BodySide, getDistance, interpolate, type Point, toRadians } from './reps/geometry';
+import type { BodySide } from './reps/body';
+import { getDistance, interpolate, type Point, toRadians } from './reps/geometry';
 
 /** Width divided by height of the frame that the figure's joints refer to. */
 export const FIGURE_ASPECT_RATIO = 9 / 16;

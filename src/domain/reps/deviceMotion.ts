@@ -2,7 +2,7 @@ import { type AccelerationSample, getMagnitude } from '../acceleration';
 import { interpolate } from './geometry';
 
 /** Time constant of the low-pass filter that removes floor, speaker and haptic vibration. */
-const SMOOTHING_MS = 150;
+const SMOOTHING_MS = 100;
 
 /** Equal to a tilt of about 2 degrees. */
 const MOVEMENT_THRESHOLD_G = 0.035;
@@ -16,7 +16,7 @@ const HANDHELD_TIMEOUT_MS = 2000;
 const EXERCISE_THRESHOLD_G = 0.08;
 
 interface DeviceMotion {
-  /** Returns true if `sample` confirms that the device has moved since the last true result. */
+  /** Returns true if `sample` confirms a sustained movement that is still in progress. */
   addSample(sample: AccelerationSample): boolean;
   isHandheld(): boolean;
   /** Returns true if the device was raised or lowered within HANDHELD_TIMEOUT_MS. */
@@ -60,7 +60,8 @@ export function createDeviceMotion(): DeviceMotion {
       reference = smoothed;
       lastAtReferenceMs = nowMs;
       lastMovementMs = nowMs;
-      return true;
+      // The filter lags, so the device may already have come to rest at its new angle.
+      return getDifference(sample, smoothed) >= MOVEMENT_THRESHOLD_G;
     },
     isHandheld: () => nowMs - lastMovementMs < HANDHELD_TIMEOUT_MS,
     isMovingVertically: () => nowMs - lastVerticalMovementMs < HANDHELD_TIMEOUT_MS,
