@@ -79,6 +79,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

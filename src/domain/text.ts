@@ -24,3 +24,13 @@ export function parseWholeNumber(text: string): number | null {
   const digits = [...text.normalize('NFKC').trim()].map(toAsciiDigit).join('');
   return /^\d+$/.test(digits) ? Number(digits) : null;
 }
+
+/** Formats an integer with thousands separators: "1,000". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
+/** Returns "1 day" or "1,000 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}

@@ -1,4 +1,6 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { formatISO } from 'date-fns/formatISO';
+import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
 
 export const MS_PER_SECOND = 1000;
@@ -54,4 +56,9 @@ export function parseTimeOfDay(time: TimeOfDay): { hour: number; minute: number 
 export function setTimeOfDay(day: Date, time: TimeOfDay): Date {
   const { hour, minute } = parseTimeOfDay(time);
   return new Date(day.getFullYear(), day.getMonth(), day.getDate(), hour, minute);
+}
+
+/** Returns the start of the date of `now` and of the 6 dates before it, oldest first. */
+export function listLastSevenDays(now: Date): Date[] {
+  return eachDayOfInterval({ start: subDays(now, 6), end: now });
 }

@@ -1,0 +1,83 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
+
+import { celestialColors, type DayPhase, skies } from '~/theme/skies';
+
+import { CelestialBody } from './CelestialBody';
+
+const GRADIENT_OFFSETS = [0, 0.53, 0.86, 1];
+const HILL_HEIGHT = 48;
+const STAR_COUNTS: Record<DayPhase, number> = { morning: 14, day: 0, night: 30 };
+
+/** A low-discrepancy sequence: evenly spread, and the same on every render. */
+const STARS = Array.from({ length: STAR_COUNTS.night }, (_, index) => ({
+  cx: `${(7 + index * index * 61.8) % 100}%`,
+  cy: `${(3 + index * 17.2) % 45}%`,
+  r: index % 4 === 0 ? 1.2 : 0.8,
+  opacity: 0.25 + (index % 3) * 0.18,
+}));
+
+interface SkyProps {
+  dayPhase: DayPhase;
+  /** The hill line, as a fraction of the parent's height. */
+  horizonY: number;
+  /** The sun or moon. `x` and `y` are fractions of the parent's size; `radius` is in points. */
+  body?: { x: number; y: number; radius: number; isRising?: boolean };
+}
+
+/** Fills its parent with the landscape of `dayPhase`. */
+export function Sky({ dayPhase, horizonY, body }: SkyProps): ReactElement {
+  const gradientId = useId();
+  const { gradient, farHill, nearHill } = skies[dayPhase];
+  return (
+    <View aria-hidden style={[styles.sky, { backgroundColor: nearHill }]}>
+      <View style={{ height: `${horizonY * 100}%` }}>
+        <View style={styles.gradient}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+                {gradient.map((color, index) => (
+                  <Stop key={color} offset={GRADIENT_OFFSETS[index]} stopColor={color} />
+                ))}
+              </LinearGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+            {STARS.slice(0, STAR_COUNTS[dayPhase]).map((star) => (
+              <Circle key={star.cy} fill={celestialColors.star} {...star} />
+            ))}
+          </Svg>
+        </View>
+      </View>
+      {body && (
+        <View style={[styles.bodyAnchor, { left: `${body.x * 100}%`, top: `${body.y * 100}%` }]}>
+          <CelestialBody
+            kind={dayPhase === 'night' ? 'moon' : 'sun'}
+            radius={body.radius}
+            isRising={body.isRising}
+          />
+        </View>
+      )}
+      <View style={[styles.land, { top: `${horizonY * 100}%` }]}>
+        <Svg
+          width="100%"
+          height={HILL_HEIGHT}
+          viewBox={`0 0 360 ${HILL_HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path d="M0 10C72-10 144 30 223 26S324 14 360 8V48H0Z" fill={farHill} />
+          <Path d="M0 30C90 16 180 36 252 44S331 38 360 32V48H0Z" fill={nearHill} />
+        </Svg>
+        <View style={[styles.ground, { backgroundColor: nearHill }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -HILL_HEIGHT / 2 },
+  bodyAnchor: { position: 'absolute' },
+  land: { position: 'absolute', left: 0, right: 0, bottom: 0, marginTop: -HILL_HEIGHT / 3 },
+  ground: { flex: 1, marginTop: -1 },
+});

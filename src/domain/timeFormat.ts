@@ -1,0 +1,63 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import {
+  MINUTES_PER_HOUR,
+  MS_PER_MINUTE,
+  parseTimeOfDay,
+  SECONDS_PER_MINUTE,
+  type TimeOfDay,
+} from './time';
+import { getWeekdayName } from './weekdays';
+
+const HOURS_PER_DAY = 24;
+
+export interface ClockTimeParts {
+  digits: string;
+  /** Null on a 24-hour clock. */
+  period: 'AM' | 'PM' | null;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function getClockTimeParts(time: TimeOfDay, uses24HourClock: boolean): ClockTimeParts {
+  if (uses24HourClock) return { digits: time, period: null };
+  const { hour, minute } = parseTimeOfDay(time);
+  return { digits: `${hour % 12 || 12}:${padTwoDigits(minute)}`, period: hour < 12 ? 'AM' : 'PM' };
+}
+
+/** Returns "7:00 AM" or "07:00". */
+export function formatClockTime(time: TimeOfDay, uses24HourClock: boolean): string {
+  const { digits, period } = getClockTimeParts(time, uses24HourClock);
+  return period === null ? digits : `${digits} ${period}`;
+}
+
+/** Returns the two largest units: "45 min", "9 h 20 min", "8 h" or "2 d 3 h". */
+export function formatDuration(totalMinutes: number): string {
+  const totalHours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const days = Math.floor(totalHours / HOURS_PER_DAY);
+  const hours = totalHours % HOURS_PER_DAY;
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  if (days > 0) return hours === 0 ? `${days} d` : `${days} d ${hours} h`;
+  if (hours > 0) return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return `${minutes} min`;
+}
+
+/** Formats the duration from `now` to `target`, rounded up to whole minutes. */
+export function formatTimeUntil(target: Date, now: Date): string {
+  return formatDuration(Math.ceil((target.getTime() - now.getTime()) / MS_PER_MINUTE));
+}
+
+/** Returns "mm:ss". The minutes can exceed 59. */
+export function formatMinutesAndSeconds(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / SECONDS_PER_MINUTE);
+  return `${padTwoDigits(minutes)}:${padTwoDigits(totalSeconds % SECONDS_PER_MINUTE)}`;
+}
+
+/** Names a `date` within the next week: "Today", "Tomorrow" or its weekday. */
+export function formatUpcomingDay(date: Date, now: Date): string {
+  return (
+    ['Today', 'Tomorrow'][differenceInCalendarDays(date, now)] ?? getWeekdayName(date.getDay())
+  );
+}
