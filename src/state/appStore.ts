@@ -15,6 +15,8 @@ export type ReconcileStep = 'permissions' | 'alarms' | 'blocker' | 'windDown';
 interface TransientState {
   storageStatus: ReadResult['status'];
   hasUnsavedChanges: boolean;
+  /** False until the stored wake events are updated for the current time. Nothing renders before. */
+  hasReconciled: boolean;
   /** The error message of each step whose last run failed. */
   stepErrors: Partial<Record<ReconcileStep, string>>;
   /** Null until the first read completes. */
@@ -37,6 +39,7 @@ export function createAppStore(localeSettings: LocaleSettings): AppStore {
     ...DEFAULT_DATA,
     storageStatus: 'unreadable',
     hasUnsavedChanges: false,
+    hasReconciled: false,
     stepErrors: {},
     permissions: null,
     alarmDelivery: null,

@@ -18,6 +18,7 @@ export async function reconcileState(context: AppContext): Promise<void> {
 
   // Synchronous, so that the mission shows without waiting for a native call.
   updateWakeEvents(context);
+  context.store.setState({ hasReconciled: true });
   await Promise.all([
     runStep(context, 'permissions', refreshDeviceSettings),
     runStep(context, 'alarms', reconcileAlarms),

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/components/AppText';
+import { Button } from '~/components/Button';
+import { ClockTime } from '~/components/ClockTime';
+import { Icon } from '~/components/Icon';
+import { MissionGlyph } from '~/components/MissionGlyph';
+import { PressableScale } from '~/components/PressableScale';
+import { Sky } from '~/components/Sky';
+import { useAppStore } from '~/hooks/useAppStore';
+import { useNow } from '~/hooks/useNow';
+import type { RootNavigation } from '~/navigation/routeTypes';
+import { radii, spacing } from '~/theme/tokens';
+
+import { presentNextAlarm } from './alarmPresentation';
+
+const MORNING_SKY = (
+  <Sky dayPhase="morning" horizonY={0.7} body={{ x: 0.8, y: 0.68, radius: 30 }} />
+);
+
+export function NextAlarmCard(): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const alarms = useAppStore((state) => state.alarms);
+  const localeSettings = useAppStore((state) => state.localeSettings);
+  const next = presentNextAlarm(alarms, useNow(), localeSettings);
+
+  if (next === null) {
+    return (
+      <View style={[styles.card, styles.emptyCard]}>
+        {MORNING_SKY}
+        <View style={styles.emptyText}>
+          <AppText variant="heading" color="onSky" role="heading">
+            No alarm set
+          </AppText>
+          <AppText variant="secondary" color="onSky">
+            {alarms.length === 0
+              ? 'Pick a time, and a mission to stop it.'
+              : 'All your alarms are off.'}
+          </AppText>
+        </View>
+        <Button
+          label="Add alarm"
+          icon="add"
+          variant="primaryOnSky"
+          onPress={() => navigation.navigate('AlarmEditor', { alarmId: null })}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <PressableScale
+      aria-label={`Next alarm: ${next.day} at ${next.time}, ${next.mission}, ${next.status}`}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Alarms' })}
+      style={styles.card}
+    >
+      {MORNING_SKY}
+      <View>
+        <AppText variant="overline" color="onSkyMuted">{`Next alarm · ${next.day}`}</AppText>
+        <ClockTime parts={next.timeParts} variant="display" color="onSky" />
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.detail}>
+          <MissionGlyph missionType={next.alarm.missionType} size={20} color="onSky" />
+          <AppText variant="secondaryStrong" color="onSky">
+            {next.mission}
+          </AppText>
+        </View>
+        <View style={styles.detail}>
+          {next.alarm.refusalReason !== null && <Icon name="warning" size={16} color="sunlight" />}
+          <AppText variant="secondary" color="onSky">
+            {next.status}
+          </AppText>
+        </View>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 200,
+    justifyContent: 'space-between',
+    gap: spacing.xxl,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  emptyCard: { alignItems: 'flex-start', paddingBottom: spacing.lg },
+  emptyText: { alignSelf: 'stretch', gap: spacing.xxs },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,3 @@
+export function BlockerCard(): null {
+  return null;
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '~/components/Banner';
+import { useAppContext } from '~/hooks/useAppContext';
+import { useAppStore } from '~/hooks/useAppStore';
+
+import { formatSkipMessage } from './wakePresentation';
+
+export function SkipNotice(): ReactElement | null {
+  const { store } = useAppContext();
+  const event = useAppStore((state) => state.skippedWakeEvent);
+  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  if (event === null) return null;
+  return (
+    <Banner
+      icon="flame-outline"
+      title="Mission skipped"
+      message={formatSkipMessage(event, uses24HourClock)}
+      action={{ label: 'Got it', onPress: () => store.setState({ skippedWakeEvent: null }) }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function WindDownCard(): null {
+  return null;
+}
