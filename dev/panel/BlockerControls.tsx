@@ -1,0 +1,3 @@
+export function BlockerControls(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WindDownControls(): null {
+  return null;
+}

@@ -1,0 +1,56 @@
+import { DEFAULT_BLOCK_CONFIG, type BlockConfig } from '~/domain/blockConfig';
+import { toDateTime } from '~/domain/time';
+import type { WindDown } from '~/domain/windDown';
+import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
+import type { FakeDeviceOptions } from '~test/fakes/fakeServices';
+
+import { SAMPLE_ALARMS } from './sampleAlarms';
+import { buildSampleHistory } from './sampleHistory';
+import { SAMPLE_NOW } from './sampleTime';
+
+export const SAMPLE_BLOCK_CONFIG: BlockConfig = {
+  ...DEFAULT_BLOCK_CONFIG,
+  selectionToken: 'sample',
+  appCount: 6,
+  categoryCount: 1,
+};
+
+export const SAMPLE_WIND_DOWN: WindDown = {
+  startTime: '22:30',
+  steps: [
+    { text: 'Dim the lights', minutes: 2 },
+    { text: 'Write tomorrow’s list', minutes: 5 },
+    { text: 'Lay out your clothes', minutes: 3 },
+  ],
+  proofMethod: 'charger',
+  codePayload: null,
+  enabled: true,
+  activeSince: toDateTime(SAMPLE_NOW),
+};
+
+/** A phone after 14 days of use, with every permission granted. `options.data` replaces whole keys. */
+export function buildSampleDevice(options: FakeDeviceOptions = {}): FakeDeviceOptions {
+  return {
+    now: SAMPLE_NOW,
+    ...options,
+    data: {
+      hasCompletedOnboarding: true,
+      alarms: SAMPLE_ALARMS,
+      blockConfig: SAMPLE_BLOCK_CONFIG,
+      windDown: SAMPLE_WIND_DOWN,
+      ...buildSampleHistory({ dayCount: 14, skippedDaysAgo: [], missedDaysAgo: [5, 11] }),
+      reportedSkipId:
+        options.data?.wakeEvents?.findLast((event) => event.outcome === 'skipped')?.id ?? null,
+      ...options.data,
+    },
+  };
+}
+
+/** A phone just past onboarding, with every permission skipped. */
+export function buildEmptyDevice(): FakeDeviceOptions {
+  return {
+    now: SAMPLE_NOW,
+    permissions: buildPermissionStatuses('undetermined'),
+    data: { hasCompletedOnboarding: true },
+  };
+}

@@ -1,0 +1,3 @@
+import type { ScenarioGroup } from './scenario';
+
+export const HOME_SCENARIOS: ScenarioGroup = {};

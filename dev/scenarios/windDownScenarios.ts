@@ -1,0 +1,3 @@
+import type { ScenarioGroup } from './scenario';
+
+export const WIND_DOWN_SCENARIOS: ScenarioGroup = {};

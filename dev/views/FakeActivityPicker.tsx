@@ -1,0 +1,3 @@
+export function FakeActivityPicker(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FakeCodeScanner(): null {
+  return null;
+}
