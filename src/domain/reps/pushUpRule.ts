@@ -5,6 +5,9 @@ import type { Movement } from './movementTracker';
 
 const MIN_PRONE_TILT_DEGREES = 45;
 
+/** An arm that appears shorter than this is foreshortened: its elbow points at the camera. */
+const MIN_ARM_TO_TORSO_RATIO = 0.9;
+
 // How far a joint may appear below the wrist through perspective, in arm lengths.
 const MAX_SHOULDER_BELOW_WRIST = 0.1;
 const MAX_LOWER_BODY_BELOW_WRIST = 0.5;
@@ -21,9 +24,12 @@ function getNearSide([left, right]: Body): BodySide {
 
 /** Returns 0 with the shoulder one arm length above the wrist and 1 with the two level. */
 function measureArmDepth(side: BodySide): number | undefined {
-  const { shoulder, wrist } = side;
+  const { shoulder, wrist, hip } = side;
   const armLength = measureArmLength(side);
-  return shoulder && wrist && armLength > 0 ? 1 - (wrist.y - shoulder.y) / armLength : undefined;
+  if (!shoulder || !wrist || armLength === 0) return undefined;
+
+  const minArmLength = hip ? MIN_ARM_TO_TORSO_RATIO * getDistance(shoulder, hip) : 0;
+  return 1 - (wrist.y - shoulder.y) / Math.max(armLength, minArmLength);
 }
 
 /** False in a front view, where a prone body appears upright. */
@@ -59,7 +65,7 @@ export const pushUpRule: ExerciseRule = {
   isPostureValid: (body) => isHandOnFloor(getNearSide(body)),
   isMovementValid: hasLoweredBody,
   maxStartDepth: 0.35,
-  // An elbow angle of 116 degrees. An elbow that points at the camera appears straighter than it is.
+  // An elbow angle of 116 degrees in the image, where an elbow often appears straighter than it is.
   minAmplitude: 0.15,
   minDurationMs: 300,
 };

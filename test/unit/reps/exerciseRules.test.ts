@@ -78,6 +78,20 @@ describe('push-up', () => {
     expect(countReps('pushUp', frames)).toBe(5);
   });
 
+  it('counts reps in which the elbow points at the camera, so that the arm appears straight', () => {
+    const frames = buildInterpolatedFrames(
+      {
+        leftShoulder: [0.7, 0.67],
+        leftElbow: [0.7, 0.79],
+        leftWrist: [0.7, 0.9],
+        leftHip: [0.5, 0.74],
+      },
+      { leftShoulder: [0.7, 0.78], leftHip: [0.49, 0.81] },
+    );
+
+    expect(countReps('pushUp', frames)).toBe(5);
+  });
+
   it('does not count standing curls', () => {
     expect(countReps('pushUp', buildInterpolatedFrames(STANDING_SIDE_VIEW, CURL))).toBe(0);
   });
