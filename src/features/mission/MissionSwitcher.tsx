@@ -33,7 +33,7 @@ export function MissionSwitcher({
             Pick another mission
           </AppText>
           <AppText color="textMuted" style={styles.message}>
-            It starts from zero, and has to be finished in full.
+            It starts from zero. Finish it in full.
           </AppText>
           {options.map((missionType) => {
             const label = formatMission({ ...currentMission, missionType });

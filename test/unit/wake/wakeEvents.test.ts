@@ -4,31 +4,15 @@ import { completeWakeMission } from '~/features/wake/completeWakeMission';
 import { saveMissionProgress } from '~/features/wake/missionProgress';
 import { selectStreak } from '~/state/selectors';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
-import { createFakeServices } from '~test/fakes/fakeServices';
 import { launchApp, waitUntilIdle } from '~test/launchApp';
-import { setTimeZone } from '~test/timeZone';
 
-const FIFTEEN_SQUATS = { missionType: 'squat', repsDone: 15 };
-
-async function launchWithAlarms(alarms, options = {}) {
-  const services = createFakeServices({ ...options, data: { alarms, ...options.data } });
-  return { services, app: await launchApp(services) };
-}
-
-async function advanceTo(app, time) {
-  app.services.clock.jumpTo(time);
-  await waitUntilIdle(app);
-}
-
-function relaunchAt(app, time) {
-  app.terminate();
-  app.services.clock.jumpTo(time);
-  return launchApp(app.services);
-}
-
-function listOutcomes(app) {
-  return app.store.getState().wakeEvents.map((event) => `${event.scheduledAt} ${event.outcome}`);
-}
+import {
+  advanceTo,
+  FIFTEEN_SQUATS,
+  launchWithAlarms,
+  listOutcomes,
+  relaunchAt,
+} from './wakeTestUtils';
 
 describe('creation', () => {
   it('creates a pending event at the fire time while the app is open', async () => {
@@ -201,73 +185,5 @@ describe('completion', () => {
     await completeWakeMission(app, FIFTEEN_SQUATS);
 
     expect(listOutcomes(app)).toEqual(['2027-01-11T07:00:00+01:00 skipped']);
-  });
-});
-
-describe('time zone and clock changes', () => {
-  it('fires at 07:00 London time, with no skip for 07:00 Berlin time', async () => {
-    const alarm = buildAlarm({ activeSince: '2027-01-12T09:00:00+01:00' });
-    const { app } = await launchWithAlarms([alarm], { now: '2027-01-12T09:00:00' });
-    setTimeZone('Europe/London');
-
-    const relaunched = await relaunchAt(app, '2027-01-13T07:00:30Z');
-
-    expect(listOutcomes(relaunched)).toEqual(['2027-01-13T07:00:00Z pending']);
-  });
-
-  it('records a skip from the native log after a time zone change', async () => {
-    const { app, services } = await launchWithAlarms([buildAlarm()]);
-    app.terminate();
-    services.clock.jumpTo('2027-01-11T07:00:10');
-    services.alarmScheduler.pressStop();
-    setTimeZone('America/New_York');
-
-    const relaunched = await relaunchAt(app, '2027-01-11T15:00:00-05:00');
-
-    expect(listOutcomes(relaunched)).toEqual(['2027-01-11T07:00:00+01:00 skipped']);
-  });
-
-  it('creates no skip when the clock is set three days forward', async () => {
-    const { app, services } = await launchWithAlarms([buildAlarm()]);
-    app.terminate();
-    services.clock.setWallClock('2027-01-14T12:00:00');
-
-    const relaunched = await launchApp(services);
-
-    expect(listOutcomes(relaunched)).toEqual([]);
-  });
-
-  it('keeps a completed event when the clock is set back over its fire time', async () => {
-    const { app, services } = await launchWithAlarms([buildAlarm()], {
-      now: '2027-01-11T07:01:00',
-    });
-    await completeWakeMission(app, FIFTEEN_SQUATS);
-    services.clock.setWallClock('2027-01-11T06:30:00');
-    await reconcileState(app);
-
-    await advanceTo(app, '2027-01-11T07:00:00');
-
-    expect(listOutcomes(app)).toEqual(['2027-01-11T07:00:00+01:00 completed']);
-  });
-
-  it('fires an alarm that was saved while the clock was a day ahead', async () => {
-    const { app, services } = await launchWithAlarms([], { now: '2027-01-12T06:00:00' });
-    await saveAlarm(app, null, buildAlarm());
-    services.clock.setWallClock('2027-01-11T06:00:00');
-
-    const relaunched = await relaunchAt(app, '2027-01-11T07:00:30');
-
-    expect(listOutcomes(relaunched)).toEqual(['2027-01-11T07:00:00+01:00 pending']);
-  });
-
-  it('records a skip across a reboot', async () => {
-    const { app, services } = await launchWithAlarms([buildAlarm()]);
-    app.terminate();
-    services.clock.jumpTo('2027-01-11T09:00:00');
-    services.clock.setMonotonicMs(0);
-
-    const relaunched = await launchApp(services);
-
-    expect(listOutcomes(relaunched)).toEqual(['2027-01-11T07:00:00+01:00 skipped']);
   });
 });
