@@ -6,6 +6,7 @@ import { checkpointSchema } from '~/domain/checkpoint';
 import { ledgerEntrySchema } from '~/domain/earnLedger';
 import { escapeUseSchema } from '~/domain/escapeUse';
 import { nightEventSchema } from '~/domain/nightEvent';
+import { usageSessionSchema } from '~/domain/usageSession';
 import { missionProgressSchema, wakeEventSchema } from '~/domain/wakeEvent';
 import { windDownSchema } from '~/domain/windDown';
 import { windDownRunSchema } from '~/domain/windDownRun';
@@ -31,6 +32,7 @@ export const storedDataSchema = z.object({
   escapeUses: z.array(escapeUseSchema),
   alarms: z.array(alarmSchema),
   blockConfig: blockConfigSchema,
+  usageSession: usageSessionSchema.nullable(),
   windDown: windDownSchema.nullable(),
   windDownRun: windDownRunSchema.nullable(),
   missionProgress: missionProgressSchema.nullable(),
@@ -57,6 +59,7 @@ export const DEFAULT_DATA: StoredData = {
   escapeUses: [],
   alarms: [],
   blockConfig: DEFAULT_BLOCK_CONFIG,
+  usageSession: null,
   windDown: null,
   windDownRun: null,
   missionProgress: null,
