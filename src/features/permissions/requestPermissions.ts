@@ -27,13 +27,19 @@ export async function requestPermissions(
   await runStep(context, 'permissions', refreshDeviceSettings);
 }
 
-/** Prompts for `kinds` if any was never requested. iOS prompts once, so otherwise opens Settings. */
+/**
+ * Prompts for `kinds` if iOS can show a prompt for any of them, and otherwise opens Settings. iOS
+ * prompts once per permission, except for Screen Time, which prompts on every request.
+ */
 export async function enablePermissions(
   context: AppContext,
   kinds: readonly PermissionKind[],
 ): Promise<void> {
   const { permissions } = context.store.getState();
-  if (kinds.some((kind) => permissions === null || permissions[kind] === 'undetermined')) {
+  const canPrompt = kinds.some(
+    (kind) => kind === 'screenTime' || permissions === null || permissions[kind] === 'undetermined',
+  );
+  if (canPrompt) {
     await requestPermissions(context, kinds);
   } else {
     await context.services.permissions.openSettings();
