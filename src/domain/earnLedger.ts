@@ -9,6 +9,7 @@ import {
   toLocalDate,
 } from './time';
 
+export const CHECK_IN_REP_TARGET = 15;
 export const MAX_BALANCE_MINUTES = 180;
 const COMPACTION_AGE_DAYS = 30;
 

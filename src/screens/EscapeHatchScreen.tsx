@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '~/components/Screen';
+import { EscapeForm } from '~/features/blocker/EscapeForm';
+import { EscapeNotice } from '~/features/blocker/EscapeNotice';
+import { presentEscapeNotice } from '~/features/blocker/escapePresentation';
+import { useBlockStatus } from '~/features/blocker/useBlockStatus';
+import type { RootScreenProps } from '~/navigation/routeTypes';
 
-export function EscapeHatchScreen(): ReactElement {
-  return <Screen title="EscapeHatch">{null}</Screen>;
+export function EscapeHatchScreen({ navigation }: RootScreenProps<'EscapeHatch'>): ReactElement {
+  const status = useBlockStatus();
+  const notice = presentEscapeNotice(status);
+  return notice === null ? (
+    <EscapeForm onClose={navigation.goBack} />
+  ) : (
+    <EscapeNotice {...notice} status={status} onClose={navigation.goBack} />
+  );
 }

@@ -27,7 +27,7 @@ export async function confirmBlockChanges(
   context: AppContext,
   changes: Partial<BlockConfig>,
 ): Promise<boolean> {
-  if (!isWindowEnforced(context, changes)) return true;
+  if (isWindowEnforced(context) || !isWindowEnforced(context, changes)) return true;
   const { blockConfig, localeSettings } = context.store.getState();
   const endTime = formatClockTime(
     changes.windowEnd ?? blockConfig.windowEnd,

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '~/components/AppText';
+import { Button } from '~/components/Button';
+import { HorizonLayout } from '~/components/HorizonLayout';
+import { ResultHeadline } from '~/components/ResultHeadline';
+import { useAppStore } from '~/hooks/useAppStore';
+
+import { selectBalanceSeconds, selectEnforcement } from './blockerSelectors';
+import { formatCreditOutcome, toWholeMinutes } from './earnPresentation';
+
+interface CheckInCreditProps {
+  creditSeconds: number;
+  onClose: () => void;
+}
+
+export function CheckInCredit({ creditSeconds, onClose }: CheckInCreditProps): ReactElement {
+  const balanceSeconds = useAppStore(selectBalanceSeconds);
+  const enforcement = useAppStore(selectEnforcement);
+  const creditMinutes = toWholeMinutes(creditSeconds);
+  return (
+    <HorizonLayout
+      dayPhase="day"
+      body={{ x: 0.5, y: 0.72, radius: 52, isRising: true }}
+      skyContent={
+        <ResultHeadline
+          title="You earned it"
+          value={`+${creditMinutes}`}
+          unit={creditMinutes === 1 ? 'minute' : 'minutes'}
+        />
+      }
+    >
+      <AppText color="onSky" isCentered>
+        {formatCreditOutcome(balanceSeconds, enforcement)}
+      </AppText>
+      <Button label="Done" variant="primaryOnSky" onPress={onClose} />
+    </HorizonLayout>
+  );
+}
