@@ -46,6 +46,17 @@ export function buildSampleDevice(options: FakeDeviceOptions = {}): FakeDeviceOp
   };
 }
 
+/** The sample phone after a week with 5 of 12 events completed. */
+export function buildWornDevice(): FakeDeviceOptions {
+  return buildSampleDevice({
+    data: buildSampleHistory({
+      dayCount: 14,
+      skippedDaysAgo: [0, 1, 3],
+      missedDaysAgo: [1, 2, 4, 5],
+    }),
+  });
+}
+
 /** A phone just past onboarding, with every permission skipped. */
 export function buildEmptyDevice(): FakeDeviceOptions {
   return {

@@ -29,7 +29,7 @@ export interface SampleHistoryOptions {
   missedDaysAgo: number[];
 }
 
-function getDateTime(daysAgo: number, time: TimeOfDay, delayMinutes = 0): DateTime {
+export function getSampleDateTime(daysAgo: number, time: TimeOfDay, delayMinutes = 0): DateTime {
   return toDateTime(addMinutes(setTimeOfDay(subDays(SAMPLE_NOW, daysAgo), time), delayMinutes));
 }
 
@@ -37,12 +37,12 @@ function buildWakeEvents(daysAgo: number, isSkipped: boolean): WakeEvent[] {
   const weekday = subDays(SAMPLE_NOW, daysAgo).getDay();
   return SAMPLE_ALARMS.filter((alarm) => alarm.enabled && alarm.weekdays.includes(weekday)).map(
     (alarm) => {
-      const event = createWakeEvent(alarm, getDateTime(daysAgo, alarm.time));
+      const event = createWakeEvent(alarm, getSampleDateTime(daysAgo, alarm.time));
       if (isSkipped) return { ...event, outcome: 'skipped' };
       return {
         ...event,
         outcome: 'completed',
-        completedAt: getDateTime(daysAgo, alarm.time, 1 + ((daysAgo * 3 + 1) % 4)),
+        completedAt: getSampleDateTime(daysAgo, alarm.time, 1 + ((daysAgo * 3 + 1) % 4)),
         completedMissionType: alarm.missionType,
         repsDone: alarm.repTarget,
       };
@@ -57,7 +57,7 @@ function buildNightEvent(daysAgo: number, isMissed: boolean): NightEvent {
     id: date,
     date,
     outcome: 'completed',
-    completedAt: getDateTime(daysAgo, '22:48', (daysAgo * 7) % 20),
+    completedAt: getSampleDateTime(daysAgo, '22:48', (daysAgo * 7) % 20),
   };
 }
 
@@ -67,13 +67,13 @@ function buildLedgerEntries(daysAgo: number): LedgerEntry[] {
   return [
     {
       id: `credit-${daysAgo}`,
-      at: getDateTime(daysAgo, '12:30'),
+      at: getSampleDateTime(daysAgo, '12:30'),
       deltaSeconds: earnedMinutes * SECONDS_PER_MINUTE,
       source: 'checkIn',
     },
     {
       id: `debit-${daysAgo}`,
-      at: getDateTime(daysAgo, '19:00'),
+      at: getSampleDateTime(daysAgo, '19:00'),
       deltaSeconds: -spentMinutes * SECONDS_PER_MINUTE,
       source: 'usage',
     },

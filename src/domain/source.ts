@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+export const SOURCE_DAY_PHASES = ['morning', 'day', 'night', 'companion'] as const;
+
 export const sourceSchema = z.object({
   id: z.string().min(1),
-  dayPhase: z.enum(['morning', 'day', 'night', 'companion']),
+  dayPhase: z.enum(SOURCE_DAY_PHASES),
   title: z.string().min(1),
   /** Each is a surname followed by initials: "van Jaarsveld CHM". */
   authors: z.array(z.string().includes(' ')).min(1),

@@ -1,7 +1,94 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Screen } from '~/components/Screen';
+import { AppText } from '~/components/AppText';
+import { Button } from '~/components/Button';
+import { HorizonLayout } from '~/components/HorizonLayout';
+import { getOnboardingStep, ONBOARDING_STEPS } from '~/features/onboarding/onboardingSteps';
+import { OnboardingToolbar } from '~/features/onboarding/OnboardingToolbar';
+import { PermissionArtwork } from '~/features/onboarding/PermissionArtwork';
+import { PermissionPrompt } from '~/features/onboarding/PermissionPrompt';
+import { StepIndicator } from '~/features/onboarding/StepIndicator';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useAppContext } from '~/hooks/useAppContext';
+import { durationsMs, spacing } from '~/theme/tokens';
+
+const INTRODUCTION_BODIES = {
+  morning: { x: 0.5, y: 0.8, radius: 72, isRising: true },
+  day: { x: 0.7, y: 0.44, radius: 48 },
+  night: { x: 0.68, y: 0.42, radius: 44 },
+};
+const PERMISSION_BODY = { x: 0.82, y: 0.26, radius: 24 };
 
 export function OnboardingScreen(): ReactElement {
-  return <Screen title="Onboarding">{null}</Screen>;
+  const { store } = useAppContext();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { dayPhase, overline, title, message, request } = getOnboardingStep(stepIndex);
+  useAnnouncement(`${title}. ${message}`);
+
+  function completeOnboarding(): void {
+    store.setState({ hasCompletedOnboarding: true });
+  }
+
+  function showNextStep(): void {
+    if (stepIndex === ONBOARDING_STEPS.length - 1) {
+      completeOnboarding();
+    } else {
+      setStepIndex(stepIndex + 1);
+    }
+  }
+
+  function showPreviousStep(): void {
+    setStepIndex(Math.max(0, stepIndex - 1));
+  }
+
+  const swipeGesture = Gesture.Race(
+    Gesture.Fling().direction(Directions.LEFT).runOnJS(true).onStart(showNextStep),
+    Gesture.Fling().direction(Directions.RIGHT).runOnJS(true).onStart(showPreviousStep),
+  );
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View collapsable={false} style={styles.screen}>
+        <HorizonLayout
+          dayPhase={dayPhase}
+          body={request ? PERMISSION_BODY : INTRODUCTION_BODIES[dayPhase]}
+          skyContent={
+            <OnboardingToolbar
+              onBack={stepIndex > 0 ? showPreviousStep : undefined}
+              onSkip={request ? undefined : completeOnboarding}
+            />
+          }
+        >
+          <Animated.View
+            key={title}
+            entering={FadeIn.duration(durationsMs.long)}
+            style={styles.text}
+          >
+            {request && <PermissionArtwork name={request.artworkName} />}
+            <AppText variant="overline" color="sunlight">
+              {overline}
+            </AppText>
+            <AppText variant="title" color="onSky" role="heading">
+              {title}
+            </AppText>
+            <AppText color="onSky">{message}</AppText>
+          </Animated.View>
+          <StepIndicator stepIndex={stepIndex} />
+          {request ? (
+            <PermissionPrompt key={stepIndex} request={request} onContinue={showNextStep} />
+          ) : (
+            <Button label="Continue" variant="primaryOnSky" onPress={showNextStep} />
+          )}
+        </HorizonLayout>
+      </View>
+    </GestureDetector>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  text: { gap: spacing.xs, paddingTop: spacing.xs },
+});

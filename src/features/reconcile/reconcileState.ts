@@ -1,11 +1,39 @@
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
 import { reconcileBlocker } from '~/features/blocker/reconcileBlocker';
 import { refreshDeviceSettings } from '~/features/permissions/refreshDeviceSettings';
+import { clearNativeState, type FeatureStep } from '~/features/settings/clearNativeState';
 import { updateWakeEvents } from '~/features/wake/updateWakeEvents';
 import { reconcileWindDown } from '~/features/windDown/reconcileWindDown';
 import type { AppContext } from '~/state/appContext';
 
 import { runStep } from './runStep';
+
+/** Reconciles each feature. While `isErasePending` is true, first clears its native state. */
+async function reconcileFeatures(context: AppContext): Promise<void> {
+  const { store } = context;
+  const { isErasePending } = store.getState();
+
+  function runFeatureStep(
+    step: FeatureStep,
+    reconcileFeature: (context: AppContext) => Promise<void>,
+  ): Promise<boolean> {
+    return runStep(context, step, async () => {
+      try {
+        if (isErasePending) await clearNativeState(context, step);
+      } finally {
+        await reconcileFeature(context);
+      }
+    });
+  }
+
+  const stepResults = await Promise.all([
+    runFeatureStep('alarms', reconcileAlarms),
+    runFeatureStep('blocker', reconcileBlocker),
+    runFeatureStep('windDown', reconcileWindDown),
+  ]);
+  const hasSucceeded = stepResults.every(Boolean) && !store.getState().hasUnsavedChanges;
+  if (isErasePending && hasSucceeded) store.setState({ isErasePending: false });
+}
 
 /**
  * Updates the records for the current time, then repairs the differences between them and the
@@ -21,8 +49,6 @@ export async function reconcileState(context: AppContext): Promise<void> {
   context.store.setState({ hasReconciled: true });
   await Promise.all([
     runStep(context, 'permissions', refreshDeviceSettings),
-    runStep(context, 'alarms', reconcileAlarms),
-    runStep(context, 'blocker', reconcileBlocker),
-    runStep(context, 'windDown', reconcileWindDown),
+    reconcileFeatures(context),
   ]);
 }

@@ -11,3 +11,7 @@ export function getSource(sourceId: string): Source {
   }
   return source;
 }
+
+export function listSources(dayPhase: Source['dayPhase']): Source[] {
+  return SOURCES.filter((source) => source.dayPhase === dayPhase);
+}

@@ -1,0 +1,134 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { EscapeUse } from '~/domain/escapeUse';
+import type { HistoryDay } from '~/domain/history';
+import { formatCount } from '~/domain/text';
+import { type DateTime, getRecordedTime, type LocalDate, SECONDS_PER_MINUTE } from '~/domain/time';
+import { formatClockTime } from '~/domain/timeFormat';
+import type { WakeEvent } from '~/domain/wakeEvent';
+import { formatMission } from '~/features/mission/missionPresentation';
+import { formatCompletion } from '~/features/wake/wakePresentation';
+
+export const NO_DATA_TEXT = '–';
+
+/** `failed` is a skipped alarm or a missed wind-down. */
+export type OutcomeStatus = 'completed' | 'failed' | 'none';
+
+export interface OutcomePresentation {
+  status: OutcomeStatus;
+  label: string;
+}
+
+export interface DayPresentation {
+  title: string;
+  morning: OutcomePresentation;
+  night: OutcomePresentation;
+  minutes: string | null;
+  escapes: string | null;
+  accessibilityLabel: string;
+}
+
+export function toWholeMinutes(seconds: number): number {
+  return Math.round(seconds / SECONDS_PER_MINUTE);
+}
+
+function formatRecordedTime(dateTime: DateTime, uses24HourClock: boolean): string {
+  return formatClockTime(getRecordedTime(dateTime), uses24HourClock);
+}
+
+/** Returns "Today", "Yesterday" or "Tue 12 Jan", with the year if it differs from that of `today`. */
+function formatDayTitle(date: LocalDate, today: LocalDate): string {
+  const dayStart = parseISO(date);
+  const todayStart = parseISO(today);
+  return (
+    ['Today', 'Yesterday'][differenceInCalendarDays(todayStart, dayStart)] ??
+    format(dayStart, isSameYear(dayStart, todayStart) ? 'EEE d MMM' : 'EEE d MMM yyyy')
+  );
+}
+
+function presentMorning(
+  { wakeEvents, morningOutcome }: HistoryDay,
+  uses24HourClock: boolean,
+): OutcomePresentation {
+  const [firstEvent] = wakeEvents;
+  if (firstEvent === undefined) return { status: 'none', label: 'No alarm' };
+  if (morningOutcome === 'completed') {
+    const completedAt = firstEvent.completedAt ?? firstEvent.scheduledAt;
+    return {
+      status: 'completed',
+      label: `Up at ${formatRecordedTime(completedAt, uses24HourClock)}`,
+    };
+  }
+  if (wakeEvents.length === 1) return { status: 'failed', label: 'Skipped' };
+  const skippedCount = wakeEvents.filter((event) => event.outcome === 'skipped').length;
+  return { status: 'failed', label: `Skipped ${skippedCount} of ${wakeEvents.length}` };
+}
+
+export function presentNight(
+  { nightEvent }: HistoryDay,
+  uses24HourClock: boolean,
+): OutcomePresentation {
+  if (nightEvent === null) return { status: 'none', label: 'Nothing recorded' };
+  if (nightEvent.outcome === 'missed') return { status: 'failed', label: 'Missed' };
+  const { completedAt } = nightEvent;
+  return {
+    status: 'completed',
+    label:
+      completedAt === null ? 'Done' : `Done ${formatRecordedTime(completedAt, uses24HourClock)}`,
+  };
+}
+
+export function formatMinutes({ ledgerTotals }: HistoryDay): string | null {
+  if (ledgerTotals === null) return null;
+  const { earnedSeconds, spentSeconds } = ledgerTotals;
+  return `${toWholeMinutes(earnedSeconds)} min earned · ${toWholeMinutes(spentSeconds)} spent`;
+}
+
+export function presentDay(
+  day: HistoryDay,
+  today: LocalDate,
+  uses24HourClock: boolean,
+): DayPresentation {
+  const title = formatDayTitle(day.date, today);
+  const morning = presentMorning(day, uses24HourClock);
+  const night = presentNight(day, uses24HourClock);
+  const minutes = formatMinutes(day);
+  const escapes = day.escapeUses.length > 0 ? formatCount(day.escapeUses.length, 'escape') : null;
+  const accessibilityLabel = [
+    title,
+    `Morning: ${morning.label}`,
+    `Night: ${night.label}`,
+    minutes,
+    escapes,
+  ]
+    .filter((sentence) => sentence !== null)
+    .join('. ');
+  return { title, morning, night, minutes, escapes, accessibilityLabel };
+}
+
+export function presentDayHeader(date: LocalDate): { title: string; subtitle: string } {
+  const dayStart = parseISO(date);
+  return { title: format(dayStart, 'EEEE'), subtitle: format(dayStart, 'd MMMM yyyy') };
+}
+
+function formatSkippedMission(event: WakeEvent): string {
+  const progress = event.repsDone > 0 ? ` after ${formatCount(event.repsDone, 'rep')}` : '';
+  return `${formatMission(event)}, skipped${progress}`;
+}
+
+export function presentWakeEvent(
+  event: WakeEvent,
+  uses24HourClock: boolean,
+): OutcomePresentation & { title: string } {
+  const title = `${formatRecordedTime(event.scheduledAt, uses24HourClock)} · ${event.label || 'Alarm'}`;
+  return event.outcome === 'completed'
+    ? { title, status: 'completed', label: formatCompletion(event, uses24HourClock) }
+    : { title, status: 'failed', label: formatSkippedMission(event) };
+}
+
+export function formatEscapeTitle({ at }: EscapeUse, uses24HourClock: boolean): string {
+  return `${formatRecordedTime(at, uses24HourClock)} · Escape hatch`;
+}

@@ -1,0 +1,74 @@
+import { type ReactElement, useTransition } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '~/components/Button';
+import { FieldError } from '~/components/FieldError';
+import { TextButton } from '~/components/TextButton';
+import { enablePermissions } from '~/features/permissions/requestPermissions';
+import { getRetryLabel } from '~/features/settings/permissionPresentation';
+import { useAppContext } from '~/hooks/useAppContext';
+import { useAppStore } from '~/hooks/useAppStore';
+import { radii, spacing } from '~/theme/tokens';
+import { createThemedStyles } from '~/theme/useTheme';
+
+import type { PermissionRequest } from './onboardingSteps';
+import { PermissionResult } from './PermissionResult';
+
+interface PermissionPromptProps {
+  request: PermissionRequest;
+  onContinue: () => void;
+}
+
+/** Offers `request` until each of its permissions has an answer, then shows the answers. */
+export function PermissionPrompt({ request, onContinue }: PermissionPromptProps): ReactElement {
+  const styles = useStyles();
+  const context = useAppContext();
+  const permissions = useAppStore((state) => state.permissions);
+  const hasFailed = useAppStore((state) => state.stepErrors.permissions !== undefined);
+  const [isRequesting, startRequest] = useTransition();
+
+  function handleEnable(): void {
+    startRequest(() => enablePermissions(context, request.kinds));
+  }
+
+  if (permissions === null || request.kinds.some((kind) => permissions[kind] === 'undetermined')) {
+    return (
+      <View style={styles.actions}>
+        <FieldError
+          message={hasFailed ? 'iOS didn’t finish the request. Try again, or skip it.' : null}
+        />
+        <Button
+          label={request.actionLabel}
+          variant="primaryOnSky"
+          isDisabled={isRequesting}
+          onPress={handleEnable}
+        />
+        <TextButton label="Skip for now" color="onSky" onPress={onContinue} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.actions}>
+      <View style={styles.results}>
+        {request.kinds.map((kind) => (
+          <PermissionResult key={kind} kind={kind} statuses={permissions} />
+        ))}
+      </View>
+      <Button label="Continue" variant="primaryOnSky" onPress={onContinue} />
+      {request.kinds.some((kind) => permissions[kind] === 'denied') && (
+        <TextButton label={getRetryLabel(request.kinds)} color="onSky" onPress={handleEnable} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  actions: { gap: spacing.xs },
+  results: {
+    gap: spacing.xs,
+    marginBottom: spacing.xxs,
+    padding: spacing.sm,
+    borderRadius: radii.list,
+    backgroundColor: colors.onSkyFill,
+  },
+}));
