@@ -1,3 +1,4 @@
+import { computeBalanceSeconds, MAX_BALANCE_MINUTES } from '~/domain/earnLedger';
 import type { EscapeUse } from '~/domain/escapeUse';
 import { SECONDS_PER_MINUTE } from '~/domain/time';
 import { buildWakeEvent } from '~test/builders/alarmBuilders';
@@ -52,8 +53,7 @@ export function buildExtremeDevice(): FakeDeviceOptions {
           id: 'credit-to-maximum',
           at: getSampleDateTime(0, '20:00'),
           deltaSeconds:
-            180 * SECONDS_PER_MINUTE -
-            earnLedger.reduce((sum, entry) => sum + entry.deltaSeconds, 0),
+            MAX_BALANCE_MINUTES * SECONDS_PER_MINUTE - computeBalanceSeconds(earnLedger),
           source: 'checkIn',
         },
       ],

@@ -33,7 +33,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         <EmptyState
           dayPhase="day"
           title="No history yet"
-          message="Each wake-up, earned minute and wind-down will show here, day by day."
+          message="Your wake-ups, earned minutes and nights will show here, day by day."
         >
           {hasAlarms ? (
             <Button label="See your alarms" onPress={() => navigation.navigate('Alarms')} />

@@ -15,17 +15,11 @@ import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useAppContext } from '~/hooks/useAppContext';
 import { durationsMs, spacing } from '~/theme/tokens';
 
-const INTRODUCTION_BODIES = {
-  morning: { x: 0.5, y: 0.8, radius: 72, isRising: true },
-  day: { x: 0.7, y: 0.44, radius: 48 },
-  night: { x: 0.68, y: 0.42, radius: 44 },
-};
-const PERMISSION_BODY = { x: 0.82, y: 0.26, radius: 24 };
-
 export function OnboardingScreen(): ReactElement {
   const { store } = useAppContext();
   const [stepIndex, setStepIndex] = useState(0);
-  const { dayPhase, overline, title, message, request } = getOnboardingStep(stepIndex);
+  const { dayPhase, celestialBody, overline, title, message, request } =
+    getOnboardingStep(stepIndex);
   useAnnouncement(`${title}. ${message}`);
 
   function completeOnboarding(): void {
@@ -54,7 +48,7 @@ export function OnboardingScreen(): ReactElement {
       <View collapsable={false} style={styles.screen}>
         <HorizonLayout
           dayPhase={dayPhase}
-          body={request ? PERMISSION_BODY : INTRODUCTION_BODIES[dayPhase]}
+          body={celestialBody}
           skyContent={
             <OnboardingToolbar
               onBack={stepIndex > 0 ? showPreviousStep : undefined}
@@ -71,7 +65,7 @@ export function OnboardingScreen(): ReactElement {
             <AppText variant="overline" color="sunlight">
               {overline}
             </AppText>
-            <AppText variant="title" color="onSky" role="heading">
+            <AppText variant="heading" color="onSky" role="heading">
               {title}
             </AppText>
             <AppText color="onSky">{message}</AppText>

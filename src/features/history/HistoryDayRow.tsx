@@ -12,7 +12,7 @@ import type { RootNavigation } from '~/navigation/routeTypes';
 import { radii, spacing } from '~/theme/tokens';
 import { createThemedStyles } from '~/theme/useTheme';
 
-import { NO_DATA_TEXT, presentDay } from './dayPresentation';
+import { presentDay } from './dayPresentation';
 import { OutcomeBadge } from './OutcomeBadge';
 
 interface HistoryDayRowProps {
@@ -48,7 +48,7 @@ export const HistoryDayRow = memo(function HistoryDayRow({
           <View style={styles.titles}>
             <AppText variant="secondaryStrong">{title}</AppText>
             <AppText variant="footnote" color="textMuted">
-              {minutes ?? NO_DATA_TEXT}
+              {minutes}
             </AppText>
           </View>
           <Icon name="chevron-forward" size={15} color="textMuted" />

@@ -54,16 +54,28 @@ export function PermissionPrompt({ request, onContinue }: PermissionPromptProps)
           <PermissionResult key={kind} kind={kind} statuses={permissions} />
         ))}
       </View>
-      <Button label="Continue" variant="primaryOnSky" onPress={onContinue} />
-      {request.kinds.some((kind) => permissions[kind] === 'denied') && (
-        <TextButton label={getRetryLabel(request.kinds)} color="onSky" onPress={handleEnable} />
-      )}
+      <View style={styles.buttonRow}>
+        {request.kinds.some((kind) => permissions[kind] === 'denied') && (
+          <View style={styles.button}>
+            <Button
+              label={getRetryLabel(request.kinds)}
+              variant="secondaryOnSky"
+              onPress={handleEnable}
+            />
+          </View>
+        )}
+        <View style={styles.button}>
+          <Button label="Continue" variant="primaryOnSky" onPress={onContinue} />
+        </View>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   actions: { gap: spacing.xs },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  button: { flexGrow: 1 },
   results: {
     gap: spacing.xs,
     marginBottom: spacing.xxs,

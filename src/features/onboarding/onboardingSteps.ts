@@ -1,3 +1,6 @@
+import type { ComponentProps } from 'react';
+
+import type { Sky } from '~/components/Sky';
 import { DEFAULT_BLOCK_CONFIG } from '~/domain/blockConfig';
 import type { PermissionKind } from '~/domain/permission';
 import type { DayPhase } from '~/theme/skies';
@@ -13,6 +16,7 @@ export interface PermissionRequest {
 
 export interface OnboardingStep {
   dayPhase: DayPhase;
+  celestialBody: ComponentProps<typeof Sky>['body'];
   overline: string;
   title: string;
   message: string;
@@ -20,48 +24,52 @@ export interface OnboardingStep {
   request?: PermissionRequest;
 }
 
+const CORNER_BODY = { x: 0.87, y: 0.22, radius: 22 };
+
 export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   {
     dayPhase: 'morning',
+    celestialBody: { x: 0.5, y: 0.8, radius: 72, isRising: true },
     overline: 'Morning',
     title: 'Get up to turn it off',
-    message:
-      'Your alarm rings until you finish a mission, like squats or a glass of water. There is no snooze.',
+    message: 'No snooze. Your alarm rings until you finish a mission, like a set of squats.',
   },
   {
     dayPhase: 'day',
+    celestialBody: { x: 0.7, y: 0.44, radius: 48 },
     overline: 'Day',
     title: 'Earn your scroll',
     message: `The apps you choose stay shielded until you move. One check-in banks ${DEFAULT_BLOCK_CONFIG.minutesPerCheckIn} minutes.`,
   },
   {
     dayPhase: 'night',
+    celestialBody: { x: 0.68, y: 0.42, radius: 44 },
     overline: 'Night',
     title: 'Put your phone to bed',
-    message:
-      'A short wind-down ends with your phone on its charger, face down or in the room where it sleeps.',
+    message: 'Follow a short wind-down, then prove that your phone is put away.',
   },
   {
     dayPhase: 'morning',
+    celestialBody: { x: 0.84, y: 0.86, radius: 34 },
     overline: 'Camera',
     title: 'Show that you’re up',
-    message:
-      'The camera sees your mission being done. Nothing it sees is saved or leaves your iPhone.',
+    message: 'The camera checks your mission. Nothing it sees is saved or sent.',
     request: { kinds: ['camera'], actionLabel: 'Allow camera', artworkName: 'camera' },
   },
   {
     dayPhase: 'day',
+    celestialBody: CORNER_BODY,
     overline: 'Motion',
     title: 'Make every rep count',
-    message:
-      'The motion sensor counts reps while you hold your phone, and can tell when it’s face down.',
+    message: 'The motion sensor counts reps, and tells when your phone is face down.',
     request: { kinds: ['motion'], actionLabel: 'Allow motion', artworkName: 'motion' },
   },
   {
     dayPhase: 'night',
+    celestialBody: CORNER_BODY,
     overline: 'Alarms and notifications',
     title: 'Ring when it’s locked',
-    message: 'Daymark needs these to wake you while it’s closed, and to remind you to wind down.',
+    message: 'These wake you while Daymark is closed, and remind you to wind down.',
     request: {
       kinds: ['alarms', 'notifications'],
       actionLabel: 'Allow alarms and notifications',
@@ -70,6 +78,7 @@ export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   },
   {
     dayPhase: 'day',
+    celestialBody: CORNER_BODY,
     overline: 'Screen Time',
     title: 'Make your blocks hold',
     message: 'Screen Time shields the apps you choose. Daymark can’t see what you do in them.',
