@@ -5,25 +5,26 @@ import { describe, it } from 'node:test';
 
 import { runExpoTool } from './runExpoTool';
 
-const OUTPUT_DIRECTORY = 'dist/ios';
 const MAX_BUNDLE_BYTES = 5_500_000;
+
+/** Returns the path of the exported bundle. */
+function exportBundle(outputDirectory: string, options: readonly string[]): string {
+  runExpoTool('expo', ['export', '--platform', 'ios', '--output-dir', outputDirectory, ...options]);
+  const metadata = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
+  return join(outputDirectory, metadata.fileMetadata.ios.bundle);
+}
 
 describe('production bundle', () => {
   // The Hermes compiler has no build for Arm Linux.
   const isArmLinux = process.platform === 'linux' && process.arch === 'arm64';
-  const options = ['--source-maps', 'true', ...(isArmLinux ? ['--no-bytecode'] : [])];
-  runExpoTool('expo', [
-    'export',
-    '--platform',
-    'ios',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-    ...options,
+  const bundlePath = exportBundle('dist/ios', isArmLinux ? ['--no-bytecode'] : []);
+  // A separate export: with a source map, Hermes omits debug data that a release build includes.
+  const mappedBundlePath = exportBundle('dist/ios-mapped', [
+    '--no-bytecode',
+    '--source-maps',
+    'true',
   ]);
-
-  const metadata = JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8'));
-  const bundlePath = join(OUTPUT_DIRECTORY, metadata.fileMetadata.ios.bundle);
-  const sourcePaths: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  const sourcePaths: string[] = JSON.parse(readFileSync(`${mappedBundlePath}.map`, 'utf8')).sources;
 
   it(`has at most ${MAX_BUNDLE_BYTES} bytes`, (context) => {
     const bundleBytes = statSync(bundlePath).size;
