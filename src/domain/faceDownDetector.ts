@@ -1,0 +1,79 @@
+import type { AccelerationSample } from './acceleration';
+import { MS_PER_SECOND } from './time';
+
+export const FACE_DOWN_SECONDS = 10;
+
+/** Allows a tilt of about 25 degrees, as on a pillow. */
+const MIN_FACE_DOWN_Z = 0.9;
+/** A median over this many samples removes noise and vibration, but not a lift, which is slower. */
+const FILTER_SAMPLE_COUNT = 9;
+/** In g. Raising a level phone by 10 cm in one second peaks at about 0.06. */
+const MAX_REST_DEVIATION = 0.04;
+/** The rest after which the countdown is reported as started. It counts towards the total. */
+const SETTLE_MS = 500;
+/** For this long after the start, the start haptic shakes the phone, so samples are ignored. */
+const HAPTIC_BLANKING_MS = 400;
+/** A longer gap between samples could hide a lift. */
+const MAX_SAMPLE_GAP_MS = 1000;
+
+function getMedianSample(
+  samples: readonly AccelerationSample[],
+  timestampMs: number,
+): AccelerationSample {
+  function getMedian(axis: 'x' | 'y' | 'z'): number {
+    const values = samples.map((sample) => sample[axis]).sort((first, second) => first - second);
+    return values[Math.floor(values.length / 2)] ?? 0;
+  }
+  return { timestampMs, x: getMedian('x'), y: getMedian('y'), z: getMedian('z') };
+}
+
+function getDeviation(sample: AccelerationSample, baseline: AccelerationSample): number {
+  return Math.hypot(sample.x - baseline.x, sample.y - baseline.y, sample.z - baseline.z);
+}
+
+/** An interval in which the phone lies face down without moving. */
+interface RestInterval {
+  startMs: number;
+  baseline: AccelerationSample;
+  hasSettled: boolean;
+}
+
+function updateRestInterval(
+  rest: RestInterval | null,
+  sample: AccelerationSample,
+): RestInterval | null {
+  if (rest?.hasSettled && sample.timestampMs - rest.baseline.timestampMs < HAPTIC_BLANKING_MS) {
+    return rest;
+  }
+  if (sample.z < MIN_FACE_DOWN_Z) return null;
+  if (rest === null || getDeviation(sample, rest.baseline) > MAX_REST_DEVIATION) {
+    return { startMs: sample.timestampMs, baseline: sample, hasSettled: false };
+  }
+  if (rest.hasSettled || sample.timestampMs - rest.startMs < SETTLE_MS) return rest;
+  // The first baseline can still contain the end of the movement.
+  return { ...rest, baseline: sample, hasSettled: true };
+}
+
+/**
+ * Returns a function that takes the next sample and returns the countdown's remaining whole
+ * seconds, or null while the phone is not at rest face down.
+ */
+export function createFaceDownDetector(): (sample: AccelerationSample) => number | null {
+  let recentSamples: AccelerationSample[] = [];
+  let rest: RestInterval | null = null;
+
+  return (sample) => {
+    const { timestampMs } = sample;
+    const gapMs = timestampMs - (recentSamples.at(-1)?.timestampMs ?? timestampMs);
+    recentSamples = [...recentSamples, sample].slice(-FILTER_SAMPLE_COUNT);
+    rest =
+      gapMs > MAX_SAMPLE_GAP_MS
+        ? null
+        : updateRestInterval(rest, getMedianSample(recentSamples, timestampMs));
+    if (!rest?.hasSettled) return null;
+    return Math.max(
+      0,
+      FACE_DOWN_SECONDS - Math.floor((timestampMs - rest.startMs) / MS_PER_SECOND),
+    );
+  };
+}
