@@ -1,7 +1,60 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Screen } from '~/components/Screen';
+import { Button } from '~/components/Button';
+import { GoodNightView } from '~/features/windDown/GoodNightView';
+import { NightLayout } from '~/features/windDown/NightLayout';
+import { NightPrompt } from '~/features/windDown/NightPrompt';
+import { ProofView } from '~/features/windDown/ProofView';
+import { completeRun, discardRun, type RunResult } from '~/features/windDown/runActions';
+import { RunProgress } from '~/features/windDown/RunProgress';
+import { StepTimer } from '~/features/windDown/StepTimer';
+import { SymbolArtwork } from '~/features/windDown/SymbolArtwork';
+import { useStepChime } from '~/features/windDown/useStepChime';
+import { useAppContext } from '~/hooks/useAppContext';
+import { useAppStore } from '~/hooks/useAppStore';
+import type { RootScreenProps } from '~/navigation/routeTypes';
 
-export function WindDownRunScreen(): ReactElement {
-  return <Screen title="WindDownRun">{null}</Screen>;
+export function WindDownRunScreen({ navigation }: RootScreenProps<'WindDownRun'>): ReactElement {
+  const context = useAppContext();
+  const windDown = useAppStore((state) => state.windDown);
+  const run = useAppStore((state) => state.windDownRun);
+  const [result, setResult] = useState<RunResult | null>(null);
+  useStepChime();
+
+  function handleComplete(): void {
+    const runResult = completeRun(context);
+    if (runResult !== null) setResult(runResult);
+  }
+
+  /** A run that counts keeps its timers, and the tab offers to continue it. */
+  function closeRun(): void {
+    if (run?.nightDate === null) discardRun(context);
+    navigation.goBack();
+  }
+
+  if (result !== null) return <GoodNightView {...result} />;
+  if (run === null || windDown === null) {
+    return (
+      <NightLayout onClose={closeRun}>
+        <NightPrompt
+          artwork={<SymbolArtwork icon="cloudy-night-outline" />}
+          title="This run has ended"
+          message="It was left before your phone was put away, so it didn’t count."
+        >
+          <Button label="Done" variant="secondaryOnSky" onPress={closeRun} />
+        </NightPrompt>
+      </NightLayout>
+    );
+  }
+
+  const step = run.steps[run.stepIndex];
+  return (
+    <NightLayout header={<RunProgress run={run} />} onClose={closeRun}>
+      {step === undefined ? (
+        <ProofView windDown={windDown} onComplete={handleComplete} />
+      ) : (
+        <StepTimer run={run} step={step} proofMethod={windDown.proofMethod} />
+      )}
+    </NightLayout>
+  );
 }

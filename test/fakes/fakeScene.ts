@@ -1,8 +1,10 @@
+import type { AccelerationSample } from '~/domain/acceleration';
 import type { Exercise } from '~/domain/mission';
 import type { PoseFrame } from '~/domain/pose';
 import type { RepSource } from '~/domain/reps/repDetector';
 
 import type { FakeServices } from './fakeServices';
+import { buildFaceDownSample, type Disturbances } from './simulatedFaceDown';
 import { buildHandheldSample, buildPoseFrame, SIMULATED_REP_MS } from './simulatedMovement';
 
 /** The rest before a set, in which the counter sees the start position. */
@@ -21,17 +23,31 @@ export interface FakeScene {
   /** Starts a set that plays out as the clock advances. */
   startSet(exercise: Exercise, repCount: number, options?: { isShallow: boolean }): void;
   getPoseFrame(timestampMs: number): PoseFrame;
+  isFaceDown(): boolean;
+  /** While the phone is face down, its accelerometer picks up each haptic that the app plays. */
+  layFaceDown(): void;
+  /** Turns the phone upright. */
+  liftPhone(): void;
+  /** Raises a face-down phone without tilting it. */
+  liftPhoneLevel(): void;
+  getCodeInView(): string | null;
+  setCodeInView(payload: string | null): void;
 }
 
 export function createFakeScene({
   accelerometer,
   clock,
   glassDetector,
+  haptics,
   poseStream,
 }: FakeServices): FakeScene {
   let currentSubject: CameraSubject = 'nobody';
   let phonePlacement: RepSource = 'stationary';
   let currentSet = { exercise: 'squat' as Exercise, repCount: 0, startMs: 0, isShallow: false };
+  let codeInView: string | null = null;
+  let isFaceDown = false;
+  let sensedHapticCount = 0;
+  const disturbances: Disturbances = {};
 
   function getRepPhase(timestampMs: number): number {
     const elapsedReps = (timestampMs - currentSet.startMs) / SIMULATED_REP_MS;
@@ -52,6 +68,7 @@ export function createFakeScene({
       };
     },
     startSet(exercise, repCount, { isShallow } = { isShallow: false }) {
+      isFaceDown = false;
       currentSet = {
         exercise,
         repCount,
@@ -67,17 +84,36 @@ export function createFakeScene({
       const frame = buildPoseFrame(currentSet.exercise, posePhase, timestampMs);
       return currentSubject === 'person' ? frame : { ...frame, joints: {}, personBox: null };
     },
+    isFaceDown: () => isFaceDown,
+    layFaceDown() {
+      isFaceDown = true;
+      sensedHapticCount = haptics.playedFeedback.length;
+    },
+    liftPhone() {
+      isFaceDown = false;
+    },
+    liftPhoneLevel() {
+      disturbances.levelLiftStartMs = clock.getMonotonicMs();
+    },
+    getCodeInView: () => codeInView,
+    setCodeInView(payload) {
+      codeInView = payload;
+    },
   };
 
+  function readFaceDownSample(timestampMs: number): AccelerationSample {
+    if (haptics.playedFeedback.length > sensedHapticCount)
+      disturbances.vibrationStartMs = timestampMs;
+    sensedHapticCount = haptics.playedFeedback.length;
+    return buildFaceDownSample(timestampMs, disturbances);
+  }
+
   poseStream.setSource(scene.getPoseFrame);
-  accelerometer.setSource((timestampMs) =>
-    phonePlacement === 'handheld'
-      ? buildHandheldSample(
-          getRepPhase(timestampMs),
-          timestampMs,
-          currentSet.isShallow ? SHALLOW_AMPLITUDE : 1,
-        )
-      : { timestampMs, x: 0, y: -1, z: 0 },
-  );
+  accelerometer.setSource((timestampMs) => {
+    if (isFaceDown) return readFaceDownSample(timestampMs);
+    if (phonePlacement === 'stationary') return { timestampMs, x: 0, y: -1, z: 0 };
+    const amplitude = currentSet.isShallow ? SHALLOW_AMPLITUDE : 1;
+    return buildHandheldSample(getRepPhase(timestampMs), timestampMs, amplitude);
+  });
   return scene;
 }

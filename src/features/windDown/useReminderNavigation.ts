@@ -1,15 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useServices } from '~/hooks/useServices';
+import { findOpenNightDate } from '~/domain/nightEvent';
+import { useAppContext } from '~/hooks/useAppContext';
 import type { RootNavigation } from '~/navigation/routeTypes';
 
-/** Opens the wind-down run when its reminder is tapped. */
+import { startRun } from './runActions';
+
+/** Opens the run when the reminder is tapped, or the tab if there is no night left to complete. */
 export function useReminderNavigation(): void {
-  const { reminders } = useServices();
+  const context = useAppContext();
   const navigation = useNavigation<RootNavigation>();
-  useEffect(
-    () => reminders.subscribeToTap(() => navigation.navigate('WindDownRun')),
-    [navigation, reminders],
-  );
+
+  useEffect(() => {
+    const { clock, reminders } = context.services;
+    return reminders.subscribeToTap(() => {
+      const { windDown, nightEvents } = context.store.getState();
+      if (windDown === null || findOpenNightDate(windDown, nightEvents, clock.getNow()) === null) {
+        navigation.popTo('Tabs', { screen: 'WindDown' });
+      } else {
+        startRun(context);
+        navigation.navigate('WindDownRun', undefined, { pop: true });
+      }
+    });
+  }, [context, navigation]);
 }

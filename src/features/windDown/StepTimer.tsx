@@ -1,0 +1,56 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { ReactElement } from 'react';
+
+import { AppText } from '~/components/AppText';
+import { Button } from '~/components/Button';
+import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '~/domain/time';
+import { formatMinutesAndSeconds } from '~/domain/timeFormat';
+import type { ProofMethod, WindDownStep } from '~/domain/windDown';
+import type { WindDownRun } from '~/domain/windDownRun';
+import { useAppContext } from '~/hooks/useAppContext';
+import { useKeepAwake } from '~/hooks/useKeepAwake';
+import { useNow } from '~/hooks/useNow';
+
+import { CountdownRing } from './CountdownRing';
+import { NightPrompt } from './NightPrompt';
+import { PROOF_PRESENTATIONS } from './proofPresentation';
+import { endStepEarly } from './runActions';
+import { formatRunPosition } from './tonightPresentation';
+
+interface StepTimerProps {
+  run: WindDownRun;
+  /** The current step of `run`. */
+  step: WindDownStep;
+  proofMethod: ProofMethod;
+}
+
+export function StepTimer({ run, step, proofMethod }: StepTimerProps): ReactElement {
+  const context = useAppContext();
+  const now = useNow(MS_PER_SECOND);
+  useKeepAwake();
+
+  const totalSeconds = step.minutes * SECONDS_PER_MINUTE;
+  const remainingSeconds = Math.max(0, totalSeconds - differenceInSeconds(now, run.stepStartedAt));
+  const remainingTime = formatMinutesAndSeconds(remainingSeconds).replace(/^0/, '');
+  const nextStep = run.steps[run.stepIndex + 1];
+
+  return (
+    <NightPrompt
+      artwork={
+        <CountdownRing
+          remainingFraction={remainingSeconds / totalSeconds}
+          accessibilityLabel={`${remainingTime} left`}
+        >
+          <AppText variant="display" isTabular>
+            {remainingTime}
+          </AppText>
+        </CountdownRing>
+      }
+      overline={formatRunPosition(run)}
+      title={step.text}
+      message={`Next: ${nextStep?.text ?? PROOF_PRESENTATIONS[proofMethod].instruction}`}
+    >
+      <Button label="Next step" variant="secondaryOnSky" onPress={() => endStepEarly(context)} />
+    </NightPrompt>
+  );
+}

@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAlarm } from '~test/builders/alarmBuilders';
+
+import { pressControl, renderAppOn, runAndFlush } from './renderApp';
+import { openRun, openWindDownTab } from './renderWindDown';
+
+async function openGoodNight(alarms, options = {}) {
+  const app = await openRun({ steps: [] }, { ...options, data: { alarms } });
+  await runAndFlush(() => app.services.battery.setPluggedIn(true));
+  return app;
+}
+
+function buildEveningAlarm(overrides = {}) {
+  return buildAlarm({ activeSince: '2027-01-11T21:00:00+01:00', ...overrides });
+}
+
+describe('steps', () => {
+  it('counts the step down', async () => {
+    const { advanceClock } = await openRun();
+
+    await advanceClock(36_000);
+
+    expect(screen.getByRole('heading', { name: 'Stretch' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('1:24 left')).toBeOnTheScreen();
+  });
+
+  it('plays the chime and shows the next step when the timer ends', async () => {
+    const { advanceClock, services } = await openRun();
+
+    await advanceClock(120_000);
+
+    expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
+    expect(services.soundPlayer.playedEffects).toEqual(['chime']);
+  });
+
+  it('reaches the proof, which cannot be skipped, when each step is ended early', async () => {
+    await openRun();
+
+    await pressControl('Next step');
+    await pressControl('Next step');
+
+    expect(screen.getByText('Plug in')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Next step')).toBeNull();
+  });
+
+  it('keeps the screen awake until the run is closed', async () => {
+    const { services } = await openRun();
+    expect(services.keepAwake.lockCount).toBe(1);
+
+    await pressControl('Close');
+
+    expect(services.keepAwake.lockCount).toBe(0);
+  });
+
+  it('keeps the timers running while the phone is locked', async () => {
+    const { jumpClockTo, services } = await openRun();
+    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await jumpClockTo('2027-01-11T22:03:30');
+
+    await runAndFlush(() => services.appLifecycle.setState('active'));
+
+    expect(screen.getByLabelText('3:30 left')).toBeOnTheScreen();
+  });
+
+  it('labels a practice run and records nothing', async () => {
+    const { services, store } = await openWindDownTab(
+      { steps: [] },
+      { now: '2027-01-11T12:00:00' },
+    );
+    await pressControl('Try a practice run');
+    expect(screen.getByText('Practice')).toBeOnTheScreen();
+
+    await runAndFlush(() => services.battery.setPluggedIn(true));
+
+    expect(screen.getByText('Practice · nothing recorded')).toBeOnTheScreen();
+    expect(store.getState().nightEvents).toEqual([]);
+  });
+
+  it('is replaced by a ringing alarm', async () => {
+    const alarms = [buildEveningAlarm({ time: '22:01' })];
+    const { advanceClock, services } = await openRun({}, { data: { alarms } });
+
+    await advanceClock(60_000);
+
+    expect(screen.queryByText('Stretch')).toBeNull();
+    expect(screen.getByTestId('CameraPreview')).toBeOnTheScreen();
+    expect(services.soundPlayer.activeLoops).toHaveLength(1);
+  });
+
+  it('says that a run left open past the night has ended', async () => {
+    const { jumpClockTo } = await openRun();
+
+    await jumpClockTo('2027-01-12T08:00:00');
+
+    expect(screen.getByText('This run has ended')).toBeOnTheScreen();
+  });
+});
+
+describe('reminder tap', () => {
+  it('opens the run', async () => {
+    const { services } = await openWindDownTab();
+
+    await runAndFlush(services.reminders.tapReminder);
+
+    expect(screen.getByLabelText('2:00 left')).toBeOnTheScreen();
+  });
+
+  it('resumes mid-step when it relaunches the app', async () => {
+    const { services } = await openRun();
+    screen.unmount();
+    services.clock.jumpTo('2027-01-11T22:00:45');
+    services.reminders.tapReminder();
+
+    await renderAppOn(services);
+
+    expect(screen.getByLabelText('1:15 left')).toBeOnTheScreen();
+  });
+
+  it('opens the tab if the night is already completed', async () => {
+    const { services } = await openGoodNight([]);
+
+    await runAndFlush(services.reminders.tapReminder);
+
+    expect(screen.getByLabelText('Tonight at 10:30 PM. Done at 10:00 PM')).toBeOnTheScreen();
+  });
+});
+
+describe('good night', () => {
+  it('shows the recorded night, the next alarm and the time left to sleep', async () => {
+    await openGoodNight([buildEveningAlarm({ time: '06:45' })]);
+
+    expect(screen.getByText('Monday night recorded')).toBeOnTheScreen();
+    expect(screen.getByText('6:45 AM · 15 squats')).toBeOnTheScreen();
+    expect(screen.getByText('8 h 45 min')).toBeOnTheScreen();
+    expect(screen.getByRole('link', { name: /^Source: Watson/ })).toBeOnTheScreen();
+  });
+
+  it('offers to add an alarm if none rings in the morning', async () => {
+    await openGoodNight([buildEveningAlarm({ weekdays: [5] })]);
+    expect(screen.getByText('No alarm is set for the morning')).toBeOnTheScreen();
+
+    await pressControl('Add alarm');
+    await pressControl('Save');
+
+    expect(screen.getByText('9 h')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ alarms: 'denied', notifications: 'denied' }, 'An alarm isn’t scheduled', 'Allow alarms'],
+    [{ camera: 'denied' }, 'Missions need the camera', 'Allow camera'],
+  ])('with permissions %j, shows "%s" and its fix', async (permissions, title, fixLabel) => {
+    const { services } = await openGoodNight([buildEveningAlarm()], { permissions });
+
+    await pressControl(fixLabel);
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(services.permissions.openSettingsCount).toBe(1);
+  });
+
+  it('warns about silent mode if alarms ring as notifications', async () => {
+    await openGoodNight([buildEveningAlarm()], { permissions: { alarms: 'unavailable' } });
+
+    expect(screen.getByText('Keep silent mode off')).toBeOnTheScreen();
+  });
+
+  it('closes after an hour', async () => {
+    const { jumpClockTo } = await openGoodNight([]);
+
+    await jumpClockTo('2027-01-11T23:00:00');
+
+    expect(screen.queryByText('Good night')).toBeNull();
+  });
+});
