@@ -38,7 +38,7 @@ export function ChargerProof({ alternatives, isFallback, onComplete }: ProofProp
       message={
         isUndetected
           ? 'No charger seen yet. Check the cable and the socket.'
-          : 'Leave your phone charging, out of reach.'
+          : 'Connect the charger before you lock your phone, then leave it out of reach.'
       }
     >
       {(isUndetected || isFallback) && alternatives}

@@ -21,8 +21,7 @@ const PROMPTS = {
   },
   timedOut: {
     title: 'No code read yet',
-    message:
-      'QR codes work, and so do barcodes on books, bottles and boxes. Plain text and pictures don’t. Try the torch, or move back a little.',
+    message: 'QR codes work, and so do barcodes on books and boxes. Text and pictures don’t.',
   },
 };
 

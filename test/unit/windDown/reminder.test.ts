@@ -5,7 +5,6 @@ import { buildWindDown } from '~test/builders/windDownBuilders';
 import { launchWithWindDown, listNightOutcomes } from './launchWithWindDown';
 import { advanceTo } from '../wake/wakeTestUtils';
 
-
 const NEVER_REQUESTED = { permissions: { notifications: 'undetermined' } };
 
 it('schedules a missing reminder at launch', async () => {

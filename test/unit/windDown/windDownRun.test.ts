@@ -6,7 +6,6 @@ import { buildWindDown } from '~test/builders/windDownBuilders';
 import { launchWithWindDown, listNightOutcomes } from './launchWithWindDown';
 import { advanceTo, relaunchAt } from '../wake/wakeTestUtils';
 
-
 async function startRunAt(now = '2027-01-11T22:30:00', overrides = {}) {
   const app = await launchWithWindDown(overrides, { now });
   startRun(app);
