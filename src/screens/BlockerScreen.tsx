@@ -43,7 +43,8 @@ export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactE
 
   return (
     <>
-      <Screen title="Blocker" subtitle={formatSelection(status.blockConfig)}>
+      {/* The key resets the scroll position, so that a new error is in view. */}
+      <Screen key={picker.error} title="Blocker" subtitle={formatSelection(status.blockConfig)}>
         {picker.error !== null && (
           <Banner
             tone="error"

@@ -25,7 +25,7 @@ export function BlockStatusCard({ status, children }: BlockStatusCardProps): Rea
     <Card style={styles.card}>
       <ProgressRing
         progress={progress}
-        size={isLargeText ? 288 : 208}
+        size={isLargeText ? 288 : 216}
         strokeWidth={12}
         color={tones[badge.tone].text}
         accessibilityLabel={`${value}, ${caption}`}

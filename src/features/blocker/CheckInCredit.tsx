@@ -4,10 +4,9 @@ import { AppText } from '~/components/AppText';
 import { Button } from '~/components/Button';
 import { HorizonLayout } from '~/components/HorizonLayout';
 import { ResultHeadline } from '~/components/ResultHeadline';
-import { useAppStore } from '~/hooks/useAppStore';
 
-import { selectBalanceSeconds, selectEnforcement } from './blockerSelectors';
 import { formatCreditOutcome, toWholeMinutes } from './earnPresentation';
+import { useBlockStatus } from './useBlockStatus';
 
 interface CheckInCreditProps {
   creditSeconds: number;
@@ -15,8 +14,7 @@ interface CheckInCreditProps {
 }
 
 export function CheckInCredit({ creditSeconds, onClose }: CheckInCreditProps): ReactElement {
-  const balanceSeconds = useAppStore(selectBalanceSeconds);
-  const enforcement = useAppStore(selectEnforcement);
+  const status = useBlockStatus();
   const creditMinutes = toWholeMinutes(creditSeconds);
   return (
     <HorizonLayout
@@ -31,7 +29,7 @@ export function CheckInCredit({ creditSeconds, onClose }: CheckInCreditProps): R
       }
     >
       <AppText color="onSky" isCentered>
-        {formatCreditOutcome(balanceSeconds, enforcement)}
+        {formatCreditOutcome(status)}
       </AppText>
       <Button label="Done" variant="primaryOnSky" onPress={onClose} />
     </HorizonLayout>

@@ -7,7 +7,6 @@ import { Banner } from '~/components/Banner';
 import { Button } from '~/components/Button';
 import { ListGroup } from '~/components/ListGroup';
 import { toLocalDate } from '~/domain/time';
-import { isWallClockSession } from '~/domain/usageSession';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { RootNavigation } from '~/navigation/routeTypes';
 import { spacing } from '~/theme/tokens';
@@ -16,7 +15,7 @@ import { selectCreditSeconds } from './blockerSelectors';
 import { BlockStatusCard } from './BlockStatusCard';
 import { CheckInMinutesRow } from './CheckInMinutesRow';
 import { ChooseAppsRow } from './ChooseAppsRow';
-import { formatTodayTotals, toWholeMinutes } from './earnPresentation';
+import { formatTodayTotals, isCountingByWallClock, toWholeMinutes } from './earnPresentation';
 import type { SectionProps } from './sectionProps';
 
 export function EarnSection({ status, onChooseApps }: SectionProps): ReactElement {
@@ -25,7 +24,7 @@ export function EarnSection({ status, onChooseApps }: SectionProps): ReactElemen
   const creditMinutes = toWholeMinutes(useAppStore(selectCreditSeconds));
   return (
     <>
-      {status.usageSession !== null && isWallClockSession(status.usageSession) && (
+      {isCountingByWallClock(status) && (
         <Banner
           icon="time"
           title="Counting by the clock"

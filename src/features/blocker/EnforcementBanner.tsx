@@ -15,7 +15,7 @@ function selectPermissionMessage({ permissions, stepErrors }: AppState): string 
   }
   return permissions?.screenTime === 'undetermined'
     ? 'Daymark needs Screen Time access to shield apps. It never learns which ones you choose.'
-    : 'Screen Time access is off. Your settings are saved, and apply as soon as you allow it.';
+    : 'Screen Time access is off. Your settings are saved, and apply once you allow it.';
 }
 
 /** Says why the saved settings are not in effect, and offers the fix. */
@@ -28,7 +28,7 @@ export function EnforcementBanner(): ReactElement | null {
   return enforcement === 'failed' ? (
     <Banner
       title="Couldn’t update the blocker"
-      message="Your settings and minutes are saved. Daymark tries again each time you open it. If it keeps failing, choose your apps again."
+      message="Everything is saved, and Daymark tries again each time you open it. If this continues, choose your apps again."
       action={{ label: 'Try again', onPress: () => reconcileState(context) }}
     />
   ) : (

@@ -23,15 +23,16 @@ export function HardBlockSection({ status, onChooseApps }: SectionProps): ReactE
 
   return (
     <>
-      <BlockStatusCard status={status} />
+      <BlockStatusCard status={status}>
+        {isLocked && escapeUse === null && (
+          <TextButton label="Use escape hatch" color="morning" onPress={showEscapeHatch} />
+        )}
+      </BlockStatusCard>
       <WindowCard isLocked={isLocked} />
       {!isLocked && (
         <ListGroup>
           <ChooseAppsRow onPress={onChooseApps} />
         </ListGroup>
-      )}
-      {isLocked && escapeUse === null && (
-        <TextButton label="Use escape hatch" color="morning" onPress={showEscapeHatch} />
       )}
       {isLocked && escapeUse !== null && (
         <ListGroup>

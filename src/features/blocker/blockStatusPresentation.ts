@@ -71,9 +71,12 @@ export function formatStatusTime(date: Date, { uses24HourClock }: BlockStatus): 
   return formatClockTime(toTimeOfDay(date), uses24HourClock);
 }
 
-/** Omits the last unit of "7 h 45 min", which would not fit the ring. */
+/** Shortens "7 h 5 min" to "7 h 05", which fits the ring. */
 function formatRingDuration(target: Date, now: Date): string {
-  return formatTimeUntil(target, now).replace(/(h \d+) min$/, '$1');
+  return formatTimeUntil(target, now).replace(
+    /h (\d+) min$/,
+    (_, minutes: string) => `h ${minutes.padStart(2, '0')}`,
+  );
 }
 
 function presentBalanceRing({
@@ -110,7 +113,7 @@ export function presentStatusRing(status: BlockStatus): StatusRing {
       const remainingSeconds = differenceInSeconds(state.escapeEnd, now);
       return {
         value: formatMinutesAndSeconds(remainingSeconds),
-        caption: 'Left of your escape',
+        caption: `Until ${formatStatusTime(state.escapeEnd, status)}`,
         progress: remainingSeconds / differenceInSeconds(state.escapeEnd, state.escapeUse.at),
       };
     }

@@ -2,11 +2,14 @@ import { type LedgerEntry, MAX_BALANCE_MINUTES, sumLedgerByDate } from '~/domain
 import { formatCount } from '~/domain/text';
 import { type LocalDate, SECONDS_PER_MINUTE } from '~/domain/time';
 import { formatMinutesAndSeconds } from '~/domain/timeFormat';
+import { isWallClockSession } from '~/domain/usageSession';
 
 import type { Enforcement } from './blockerSelectors';
+import type { BlockStatus } from './blockStatusPresentation';
 
-const CREDIT_OUTCOMES: Record<Enforcement, string> = {
+const CREDIT_OUTCOMES: Record<Enforcement | 'wallClock', string> = {
   enforced: 'It only runs down while you use your apps.',
+  wallClock: 'iOS is misreporting app use, so it runs down by the clock.',
   permissionMissing: 'It won’t run down until you allow Screen Time.',
   failed: 'It’s saved, but iOS hasn’t applied it yet. Daymark tries again each time you open it.',
 };
@@ -17,7 +20,7 @@ export function toWholeMinutes(seconds: number): number {
 
 export function formatTodayTotals(entries: readonly LedgerEntry[], today: LocalDate): string {
   const totals = sumLedgerByDate(entries.filter(({ at }) => at.startsWith(today))).get(today);
-  if (totals === undefined) return 'Minutes only run down while you use your apps.';
+  if (totals === undefined) return 'Nothing earned or spent yet today.';
   return `Today: ${toWholeMinutes(totals.earnedSeconds)} min earned, ${toWholeMinutes(totals.spentSeconds)} min spent.`;
 }
 
@@ -39,6 +42,11 @@ export function presentCheckInOffer(
   };
 }
 
-export function formatCreditOutcome(balanceSeconds: number, enforcement: Enforcement): string {
-  return `Your balance is ${formatMinutesAndSeconds(balanceSeconds)}. ${CREDIT_OUTCOMES[enforcement]}`;
+export function isCountingByWallClock({ usageSession }: BlockStatus): boolean {
+  return usageSession !== null && isWallClockSession(usageSession);
+}
+
+export function formatCreditOutcome(status: BlockStatus): string {
+  const outcome = CREDIT_OUTCOMES[isCountingByWallClock(status) ? 'wallClock' : status.enforcement];
+  return `Your balance is ${formatMinutesAndSeconds(status.balanceSeconds)}. ${outcome}`;
 }

@@ -38,6 +38,8 @@ async function attemptEscape(context: AppContext, reason: string): Promise<Escap
     getBlockPlan({ ...records, escapeUses }, null, now).monitors,
   );
   if (clock.getMonotonicMs() >= deadlineMs) return 'failed';
+  // The window can end, or be erased, while the monitors start.
+  if (!isWindowEnforced(context)) return 'refused';
 
   await blockEnforcer.unshield();
   if (blockEnforcer.isShieldActive()) return 'failed';
