@@ -17,9 +17,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const context = useAppContext();
 
   async function handleErase(): Promise<void> {
-    if (!(await confirmErase(context))) return;
-    // An alarm that fires during the confirmation replaces every route, this screen included.
-    if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Home' });
+    const isConfirmed = await confirmErase(context);
+    // An alarm that fires during the confirmation replaces this screen. Only its mission stops it.
+    if (!isConfirmed || !navigation.isFocused()) return;
+    navigation.popTo('Tabs', { screen: 'Home' });
     await eraseAllData(context);
   }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useTransition } from 'react';
+import { type ReactElement, useState, useTransition } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '~/components/Button';
@@ -24,11 +24,14 @@ export function PermissionPrompt({ request, onContinue }: PermissionPromptProps)
   const styles = useStyles();
   const context = useAppContext();
   const permissions = useAppStore((state) => state.permissions);
-  const hasFailed = useAppStore((state) => state.stepErrors.permissions !== undefined);
+  const [hasFailed, setHasFailed] = useState(false);
   const [isRequesting, startRequest] = useTransition();
 
   function handleEnable(): void {
-    startRequest(() => enablePermissions(context, request.kinds));
+    startRequest(async () => {
+      await enablePermissions(context, request.kinds);
+      setHasFailed(context.store.getState().stepErrors.permissions !== undefined);
+    });
   }
 
   if (permissions === null || request.kinds.some((kind) => permissions[kind] === 'undetermined')) {
