@@ -21,7 +21,7 @@ const EARNED_MINUTES = [30, 15, 15, 15, 30, 30, 30];
 const SPENT_MINUTES = [30, 22, 18, 20, 32, 19, 24];
 const BALANCE_MINUTES = 9;
 
-export interface SampleHistoryOptions {
+interface SampleHistoryOptions {
   dayCount: number;
   /** Days before SAMPLE_NOW whose alarms were skipped. */
   skippedDaysAgo: number[];

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { AppText } from '~/components/AppText';
@@ -14,6 +14,8 @@ import { StepIndicator } from '~/features/onboarding/StepIndicator';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useAppContext } from '~/hooks/useAppContext';
 import { durationsMs, spacing } from '~/theme/tokens';
+
+const MIN_SWIPE_DISTANCE = 24;
 
 export function OnboardingScreen(): ReactElement {
   const { store } = useAppContext();
@@ -38,10 +40,10 @@ export function OnboardingScreen(): ReactElement {
     setStepIndex(Math.max(0, stepIndex - 1));
   }
 
-  const swipeGesture = Gesture.Race(
-    Gesture.Fling().direction(Directions.LEFT).runOnJS(true).onStart(showNextStep),
-    Gesture.Fling().direction(Directions.RIGHT).runOnJS(true).onStart(showPreviousStep),
-  );
+  const swipeGesture = Gesture.Pan()
+    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .runOnJS(true)
+    .onEnd(({ translationX }) => (translationX < 0 ? showNextStep() : showPreviousStep()));
 
   return (
     <GestureDetector gesture={swipeGesture}>

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildBlockConfig } from '~test/builders/blockerBuilders';
-import { buildWindDown } from '~test/builders/windDownBuilders';
 
 import { pressControl, renderApp, renderAppOn } from './renderApp';
+
+import { buildWindDown } from '~test/builders/windDownBuilders';
+
 
 async function renderSettings(options = {}) {
   const app = await renderApp(options);
@@ -96,6 +98,8 @@ describe('Erase all', () => {
     expect(screen.getByText('No alarm set')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Future you: New/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Streak: 0 days. Starts with a mission')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Blocker: Off. No apps chosen')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Wind-down: Not set/)).toBeOnTheScreen();
   });
 
   it('acceptance 12: no alarm fires', async () => {

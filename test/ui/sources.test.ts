@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from './renderApp';
+import { openTab, pressControl, renderApp } from './renderApp';
 
 async function renderSources() {
   await renderApp();
@@ -42,4 +42,13 @@ it('opens the journal and DOI of a source', async () => {
 
   expect(screen.getByText('Sleep Medicine Reviews, 2000')).toBeOnTheScreen();
   expect(screen.getByText('10.1053/smrv.2000.0098')).toBeOnTheScreen();
+});
+
+it('opens the source of a research figure on another screen', async () => {
+  await renderApp();
+  await openTab('Wind-down');
+
+  await pressControl('Source: He et al., 2020', 'link');
+
+  expect(screen.getByText('PLOS ONE, 2020')).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ export interface PermissionRequest {
   artworkName: PermissionArtworkName;
 }
 
-export interface OnboardingStep {
+interface OnboardingStep {
   dayPhase: DayPhase;
   celestialBody: ComponentProps<typeof Sky>['body'];
   overline: string;

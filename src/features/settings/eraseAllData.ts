@@ -1,27 +1,23 @@
-import { getActiveBlockWindow } from '~/domain/blockWindow';
+import { isWindowEnforced } from '~/features/blocker/blockerActions';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import type { AppContext } from '~/state/appContext';
-import type { AppState } from '~/state/appStore';
 
-function describeBlockerEffect({ blockConfig, permissions }: AppState, now: Date): string[] {
-  if (blockConfig.selectionToken === null || permissions?.screenTime !== 'granted') return [];
-  const isHardBlockActive = getActiveBlockWindow(blockConfig, now) !== null;
-  return [
-    isHardBlockActive
-      ? 'It also ends the Hard Block that is running now.'
-      : 'It also ends the block on your apps.',
-  ];
+function describeBlockerEffect(context: AppContext): string | null {
+  if (isWindowEnforced(context)) return 'It also ends the Hard Block that is running now.';
+  const hasSelection = context.store.getState().blockConfig.selectionToken !== null;
+  return hasSelection ? 'It also ends any block on your apps.' : null;
 }
 
 /** Resolves to true if the user confirms. */
-export function confirmErase({ services, store }: AppContext): Promise<boolean> {
-  return services.confirmDialog.requestConfirmation({
+export function confirmErase(context: AppContext): Promise<boolean> {
+  const sentences = [
+    'This deletes your alarms, streak, history and settings from this iPhone.',
+    describeBlockerEffect(context),
+    'You can’t undo this.',
+  ];
+  return context.services.confirmDialog.requestConfirmation({
     title: 'Erase all data?',
-    message: [
-      'This deletes your alarms, streak, history and settings from this iPhone.',
-      ...describeBlockerEffect(store.getState(), services.clock.getNow()),
-      'You can’t undo this.',
-    ].join(' '),
+    message: sentences.filter((sentence) => sentence !== null).join(' '),
     confirmLabel: 'Erase all',
     cancelLabel: 'Cancel',
     isDestructive: true,
