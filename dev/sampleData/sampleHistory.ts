@@ -11,6 +11,7 @@ import {
   toLocalDate,
 } from '~/domain/time';
 import { createWakeEvent, type WakeEvent } from '~/domain/wakeEvent';
+import { DAYS_PER_WEEK } from '~/domain/weekdays';
 import type { StoredData } from '~/state/storageCatalog';
 
 import { SAMPLE_ALARMS } from './sampleAlarms';
@@ -94,6 +95,7 @@ export function buildSampleHistory({
     nightEvents: dayOffsets
       .filter((daysAgo) => daysAgo > 0)
       .map((daysAgo) => buildNightEvent(daysAgo, missedDaysAgo.includes(daysAgo))),
-    earnLedger: dayOffsets.flatMap(buildLedgerEntries),
+    // Whole weeks only: a partial week would not sum to BALANCE_MINUTES.
+    earnLedger: dayOffsets.slice(dayCount % DAYS_PER_WEEK).flatMap(buildLedgerEntries),
   };
 }

@@ -8,15 +8,11 @@ import { buildSampleHistory } from '../sampleData/sampleHistory';
 
 function buildFirstDayDevice(): FakeDeviceOptions {
   const history = buildSampleHistory({ dayCount: 1, skippedDaysAgo: [], missedDaysAgo: [] });
-  return buildSampleDevice({ data: { ...history, earnLedger: [] } });
+  return buildSampleDevice({ data: history });
 }
 
 function openHistory(): Promise<void> {
   return pressControl('History');
-}
-
-function openToday(): Promise<void> {
-  return pressControl('History', /^Today\./);
 }
 
 export const HISTORY_SCENARIOS: ScenarioGroup = {
@@ -38,5 +34,8 @@ export const HISTORY_SCENARIOS: ScenarioGroup = {
     buildDevice: buildWornDevice,
     runSteps: () => pressControl('History', /^Yesterday\./),
   },
-  historyDayExtremes: { buildDevice: buildExtremeDevice, runSteps: openToday },
+  historyDayExtremes: {
+    buildDevice: buildExtremeDevice,
+    runSteps: () => pressControl('History', /^Today\./),
+  },
 };

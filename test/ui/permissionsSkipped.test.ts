@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildBlockConfig } from '~test/builders/blockerBuilders';
+import { buildWindDown } from '~test/builders/windDownBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 
 import { openTab, pressControl, renderApp } from './renderApp';
 
-import { buildWindDown } from '~test/builders/windDownBuilders';
 
 function renderWithoutPermissions(data = {}) {
   return renderApp({
@@ -26,7 +26,7 @@ it.each([
   ['Home', [], 'An alarm isn’t scheduled'],
   ['Home', ['Settings'], 'Only while Daymark is open'],
   ['Home', [/^Sources/, /Tassi & Muzet/], '10.1053/smrv.2000.0098'],
-  ['Alarms', [], /until you allow alarms or notifications/],
+  ['Alarms', [], 'Not scheduled: needs permission'],
   ['Alarms', [/^Work/, 'Try this mission'], 'Turn on the camera'],
   ['Blocker', [], 'Allow Screen Time'],
   ['Blocker', [/^Check in/, /^Start/], 'Turn on the camera'],
