@@ -6,9 +6,10 @@ import { parseISO } from 'date-fns/parseISO';
 import type { EscapeUse } from '~/domain/escapeUse';
 import type { HistoryDay } from '~/domain/history';
 import { formatCount } from '~/domain/text';
-import { type DateTime, getRecordedTime, type LocalDate, SECONDS_PER_MINUTE } from '~/domain/time';
+import { type DateTime, getRecordedTime, type LocalDate } from '~/domain/time';
 import { formatClockTime } from '~/domain/timeFormat';
 import type { WakeEvent } from '~/domain/wakeEvent';
+import { toWholeMinutes } from '~/features/blocker/earnPresentation';
 import { formatMission } from '~/features/mission/missionPresentation';
 import { formatCompletion } from '~/features/wake/wakePresentation';
 
@@ -29,10 +30,6 @@ export interface DayPresentation {
   minutes: string | null;
   escapes: string | null;
   accessibilityLabel: string;
-}
-
-export function toWholeMinutes(seconds: number): number {
-  return Math.round(seconds / SECONDS_PER_MINUTE);
 }
 
 function formatRecordedTime(dateTime: DateTime, uses24HourClock: boolean): string {

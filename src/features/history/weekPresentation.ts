@@ -5,8 +5,9 @@ import type { LocalDate } from '~/domain/time';
 import { formatDuration } from '~/domain/timeFormat';
 import { getWeekdayInitial } from '~/domain/weekdays';
 import type { EventCounts, WeekSummary } from '~/domain/weekSummary';
+import { toWholeMinutes } from '~/features/blocker/earnPresentation';
 
-import { type DayPresentation, presentDay, toWholeMinutes } from './dayPresentation';
+import { type DayPresentation, presentDay } from './dayPresentation';
 
 const AXIS_STEP_MINUTES = 10;
 
