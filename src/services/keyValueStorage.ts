@@ -4,4 +4,6 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
   getAllKeys(): string[];
+  /** Overwrites the bytes that removed and replaced values have left in the storage's file. */
+  purgeRemovedValues(): void;
 }

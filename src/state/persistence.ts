@@ -40,6 +40,7 @@ function resetStorage(storage: KeyValueStorage): void {
   storage.setItem(ERASE_MARKER_KEY, 'true');
   const staleKeys = storage.getAllKeys().filter((key) => key !== ERASE_MARKER_KEY);
   staleKeys.forEach((key) => storage.removeItem(key));
+  storage.purgeRemovedValues();
   STORAGE_KEYS.forEach((key) => writeValue(storage, key, ERASED_DATA));
   storage.removeItem(ERASE_MARKER_KEY);
 }

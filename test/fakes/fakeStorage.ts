@@ -24,6 +24,9 @@ export function createFakeStorage(): FakeStorage {
       storage.items.delete(key);
     },
     getAllKeys: () => [...storage.items.keys()],
+    purgeRemovedValues() {
+      if (!storage.isWritable) throw new Error('Cannot purge removed values');
+    },
   };
   return storage;
 }

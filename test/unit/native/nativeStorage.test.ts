@@ -1,16 +1,14 @@
 import { createNativeStorage } from '~/services/native/nativeStorage';
+import { createAppContext } from '~/state/appContext';
+import { buildEscapeUse } from '~test/builders/blockerBuilders';
+import { createFakeServices } from '~test/fakes/fakeServices';
+import { createFakeMmkv } from '~test/fakes/libraries/fakeMmkv';
 
 let mmkv, createMMKV, device, storage;
 
 beforeEach(() => {
-  const values = new Map([['alarms', '[]']]);
-  mmkv = {
-    getString: (key) => values.get(key),
-    set: (key, value) => void values.set(key, value),
-    remove: (key) => values.delete(key),
-    contains: (key) => values.has(key),
-    getAllKeys: () => [...values.keys()],
-  };
+  mmkv = createFakeMmkv();
+  mmkv.set('alarms', '[]');
   createMMKV = jest.fn(() => mmkv);
   device = { prepareStorageDirectory: jest.fn(() => '/Documents/mmkv') };
   storage = createNativeStorage(createMMKV, device);
@@ -51,4 +49,28 @@ it('throws if a removal fails', () => {
   mmkv.remove = () => false;
 
   expect(() => storage.removeItem('alarms')).toThrow('MMKV failed to remove key "alarms"');
+});
+
+it('keeps a removed value in the file until a purge', () => {
+  storage.setItem('escapeUses', 'private reason');
+
+  storage.removeItem('escapeUses');
+
+  expect(mmkv.readFile()).toContain('private reason');
+});
+
+it('keeps the stored keys in a purge', () => {
+  storage.purgeRemovedValues();
+
+  expect(storage.getAllKeys()).toEqual(['alarms']);
+});
+
+it.each([1, 100, 2000])('leaves none of %i records in the file after Erase all', (recordCount) => {
+  const escapeUses = Array(recordCount).fill(buildEscapeUse({ reason: 'private reason' }));
+  storage.setItem('escapeUses', JSON.stringify(escapeUses));
+  const { persistence } = createAppContext({ ...createFakeServices(), storage });
+
+  persistence.eraseStoredData();
+
+  expect(mmkv.readFile()).not.toContain('private');
 });
