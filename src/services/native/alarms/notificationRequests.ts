@@ -9,13 +9,14 @@ import type { Alarm } from '~/domain/alarm';
 import { isOneTimeAlarm } from '~/domain/alarmSchedule';
 import { parseTimeOfDay } from '~/domain/time';
 import { getWakeDeadline, RETRY_DELAY_SECONDS } from '~/domain/wakeEvent';
+import { DAYS_PER_WEEK } from '~/domain/weekdays';
 import type { RetryAlarm } from '~/services/alarmScheduler';
 
 import type { NotificationData, NotificationsLibrary } from '../notifications';
+import { toDateComponents } from '../toDateComponents';
 import { getAlarmTitle } from './alarmBackend';
 
 export const MAX_FOLLOW_UP_COUNT = 20;
-const DAYS_PER_WEEK = 7;
 
 type TriggerTypes = NotificationsLibrary['SchedulableTriggerInputTypes'];
 export type IdentifiedRequest = Required<NotificationRequestInput>;
@@ -49,18 +50,6 @@ export function createAlarmRequests(alarm: Alarm, types: TriggerTypes): Identifi
   }));
 }
 
-function createLocalTimeTrigger(date: Date, types: TriggerTypes): NotificationTriggerInput {
-  return {
-    type: types.CALENDAR,
-    year: date.getFullYear(),
-    month: date.getMonth() + 1,
-    day: date.getDate(),
-    hour: date.getHours(),
-    minute: date.getMinutes(),
-    second: date.getSeconds(),
-  };
-}
-
 /**
  * Returns the follow-ups of `retryAlarm` that fire after `now` and before the wake deadline. Every
  * series has the same identifiers, so scheduling one replaces the previous one without a gap.
@@ -85,7 +74,7 @@ export function createFollowUpRequests(
         fireAtMs: fireAt.getTime(),
       }),
       trigger: isUpcoming
-        ? createLocalTimeTrigger(fireAt, types)
+        ? { type: types.CALENDAR, ...toDateComponents(fireAt) }
         : { type: types.DATE, date: fireAt },
     }));
 }

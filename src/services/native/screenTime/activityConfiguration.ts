@@ -13,6 +13,7 @@ import type {
 } from '~/domain/blockMonitor';
 import { MINUTES_PER_HOUR, parseTimeOfDay, SECONDS_PER_MINUTE } from '~/domain/time';
 
+import { toDateComponents } from '../toDateComponents';
 import type { DeviceActivityLibrary } from './deviceActivityLibrary';
 
 /** The id under which the extensions read the selection token. */
@@ -36,14 +37,9 @@ function toWeeklyComponents({ weekday, time }: WeeklyTime): DateComponents {
 }
 
 /** The UTC offset fixes the instant in a repeated hour and after a time zone change. */
-function toDatedComponents(date: Date): DateComponents {
+function toInstantComponents(date: Date): DateComponents {
   return {
-    year: date.getFullYear(),
-    month: date.getMonth() + 1,
-    day: date.getDate(),
-    hour: date.getHours(),
-    minute: date.getMinutes(),
-    second: date.getSeconds(),
+    ...toDateComponents(date),
     timeZoneOffsetInSeconds: -date.getTimezoneOffset() * SECONDS_PER_MINUTE,
   };
 }
@@ -56,8 +52,8 @@ export function toActivitySchedule({ kind, start, end }: MonitorSchedule): Devic
         repeats: true,
       }
     : {
-        intervalStart: toDatedComponents(start),
-        intervalEnd: toDatedComponents(end),
+        intervalStart: toInstantComponents(start),
+        intervalEnd: toInstantComponents(end),
         repeats: false,
       };
 }
