@@ -46,6 +46,14 @@ describe('permission', () => {
     expect(await enforcer.requestPermission()).toBe(expected);
   });
 
+  it('is granted with the status approvedWithDataAccess', () => {
+    const { library, enforcer } = createEnforcer();
+
+    library.setAuthorizationStatus(3);
+
+    expect(enforcer.getPermission()).toBe('granted');
+  });
+
   it('rejects if the request fails without a denial', async () => {
     const { library, enforcer } = createEnforcer();
     library.promptResult = AUTHORIZATION_STATUS.notDetermined;
