@@ -8,9 +8,11 @@ jest.mock('react-native-device-activity', () => ({
   DeviceActivitySelectionSheetView: 'SelectionSheet',
 }));
 
+/** Like the native view, emits the initial selection with its apps in another order. */
 function renderPicker() {
   const onClose = jest.fn();
-  render(<ActivityPicker selectionToken="feed" onClose={onClose} />);
+  render(<ActivityPicker selectionToken="feed,video" onClose={onClose} />);
+  emitSelection('video,feed', 2);
   return onClose;
 }
 
@@ -44,20 +46,23 @@ it('reports a selection that the native view emits after the dismissal', () => {
   ]);
 });
 
-it.each([
-  ['null for the initial selection', 'feed', 1, null],
-  [
-    'an empty selection',
-    null,
-    0,
-    { selectionToken: null, appCount: 0, categoryCount: 0, websiteCount: 0 },
-  ],
-])('reports %s', (_, token, appCount, expected) => {
+it('reports null if the user changed nothing', () => {
   const onClose = renderPicker();
 
-  emitSelection(token, appCount);
   fireSheetEvent('dismissRequest');
   advanceTimers(1000);
 
-  expect(onClose.mock.calls).toEqual([[expected]]);
+  expect(onClose.mock.calls).toEqual([[null]]);
+});
+
+it('reports an empty selection', () => {
+  const onClose = renderPicker();
+
+  emitSelection(null, 0);
+  fireSheetEvent('dismissRequest');
+  advanceTimers(1000);
+
+  expect(onClose.mock.calls).toEqual([
+    [{ selectionToken: null, appCount: 0, categoryCount: 0, websiteCount: 0 }],
+  ]);
 });

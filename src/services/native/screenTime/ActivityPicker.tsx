@@ -9,14 +9,11 @@ import type { ActivityPickerProps } from '~/services/deviceViews';
 const CLOSE_DELAY_MS = 300;
 
 export function ActivityPicker({ selectionToken, onClose }: ActivityPickerProps): ReactElement {
+  const isInitialEventRef = useRef(true);
   const selectionRef = useRef<AppSelection | null>(null);
   const [isDismissed, setIsDismissed] = useState(false);
 
-  const reportSelection = useEffectEvent(() => {
-    // The native view also emits its initial selection.
-    const isUnchanged = selectionRef.current?.selectionToken === selectionToken;
-    onClose(isUnchanged ? null : selectionRef.current);
-  });
+  const reportSelection = useEffectEvent(() => onClose(selectionRef.current));
 
   useEffect(() => {
     if (!isDismissed) return;
@@ -29,6 +26,12 @@ export function ActivityPicker({ selectionToken, onClose }: ActivityPickerProps)
       // The native prop is a non-optional String.
       familyActivitySelection={selectionToken ?? undefined}
       onSelectionChange={({ nativeEvent }) => {
+        // The first event is the initial selection. Its token can differ from `selectionToken`,
+        // because the native view encodes the sets of apps again, in an unspecified order.
+        if (isInitialEventRef.current) {
+          isInitialEventRef.current = false;
+          return;
+        }
         selectionRef.current = {
           selectionToken: nativeEvent.familyActivitySelection ?? null,
           appCount: nativeEvent.applicationCount,
