@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { runExpoTool } from './runExpoTool';
-import { listAppTargetFiles, readPlist } from './xcodeProject';
+import { listAppTargetFiles, readPlist, readProjectSetting } from './xcodeProject';
 
 const EXTENSION_NAMES = ['ActivityMonitorExtension', 'ShieldAction', 'ShieldConfiguration'];
 const SOUND_NAMES = ['chime', 'marimba', 'pulse', 'reset', 'siren', 'success', 'sunrise', 'tick'];
@@ -64,6 +64,15 @@ describe('generated Xcode project', () => {
       });
     });
   }
+
+  it('names the entitled app group as the store that the extensions read', () => {
+    const appGroup = String(entitlements[APP_GROUPS_KEY]);
+
+    assert.deepEqual(readProjectSetting('REACT_NATIVE_DEVICE_ACTIVITY_APP_GROUP'), [
+      appGroup,
+      appGroup,
+    ]);
+  });
 
   it('has a usage string for each permission, and none for the microphone', () => {
     assert.deepEqual(

@@ -24,3 +24,12 @@ export function listAppTargetFiles(phaseType: 'Sources' | 'Resources' | 'CopyFil
     .map((file) => file.comment.replace(/ in .*/, ''))
     .sort();
 }
+
+/** Returns the Debug and Release values of the project's setting `name`, which targets inherit. */
+export function readProjectSetting(name: string): string[] {
+  const project = IOSConfig.XcodeUtils.getPbxproj(process.cwd());
+  const listId: string = project.getFirstProject().firstProject.buildConfigurationList;
+  return IOSConfig.XcodeUtils.getBuildConfigurationsForListId(project, listId).map(
+    ([, { buildSettings }]) => IOSConfig.XcodeUtils.unquote(buildSettings[name] ?? ''),
+  );
+}
