@@ -6,6 +6,23 @@ import { type Checkpoint, getDueIntervalStart } from './checkpoint';
 import { toDateTime } from './time';
 import { createWakeEvent, WAKE_TIMEOUT_MINUTES, type WakeEvent } from './wakeEvent';
 
+/**
+ * If the clock was set back between the checkpoints, moves `alarm.activeSince` back to the time of
+ * `previous` on the new clock, since the system rings from then on. Otherwise returns `alarm` itself.
+ */
+export function clampActiveSince(
+  alarm: Alarm,
+  previous: Checkpoint | null,
+  current: Checkpoint,
+): Alarm {
+  if (previous === null) return alarm;
+  const previousTime = getDueIntervalStart(previous, current, Infinity);
+  const wasSetBack = previousTime.getTime() < previous.epochMs;
+  return wasSetBack && previousTime < new Date(alarm.activeSince)
+    ? { ...alarm, activeSince: toDateTime(previousTime) }
+    : alarm;
+}
+
 /** Returns a pending event for each occurrence of `alarm` between the two checkpoints. */
 export function listDueWakeEvents(
   alarm: Alarm,
@@ -13,12 +30,10 @@ export function listDueWakeEvents(
   current: Checkpoint,
 ): WakeEvent[] {
   const now = new Date(current.epochMs);
-  const activeSince = new Date(alarm.activeSince);
+  const activeSince = new Date(clampActiveSince(alarm, previous, current).activeSince);
   const intervalStart =
     previous === null ? activeSince : getDueIntervalStart(previous, current, WAKE_TIMEOUT_MINUTES);
-  // activeSince is in the future only after the clock was set back; the system alarm still rings.
-  const after = activeSince > now ? intervalStart : max([intervalStart, activeSince]);
-  return listOccurrences(alarm, after, now).map((fireAt) =>
+  return listOccurrences(alarm, max([intervalStart, activeSince]), now).map((fireAt) =>
     createWakeEvent(alarm, toDateTime(fireAt)),
   );
 }

@@ -33,6 +33,8 @@ export interface FakeAlarmScheduler extends AlarmScheduler {
   refusalReason: RefusalReason | null;
   /** If true, `getStatus` and `cancelAll` reject. */
   isFailing: boolean;
+  /** Returns the entries whose delivery has permission. The others do not ring. */
+  listPermittedEntries(): SchedulerEntry[];
   /** A system alarm rings from its fire time, by `clock`, until it is stopped. */
   getRingingAlarm(): RingingAlarm | null;
   /** Simulates the system Stop control and its intent. */
@@ -92,7 +94,7 @@ export function createFakeAlarmScheduler(
       const { refusalReason } = scheduler;
       if (delivery === null) return { systemAlarmId: null, refusalReason: 'permissionMissing' };
       if (refusalReason !== null) return { systemAlarmId: null, refusalReason };
-      const systemAlarmId = `${delivery}:${alarm.id}`;
+      const systemAlarmId = `${delivery}:${alarm.id}:${scheduler.scheduleCalls.length}`;
       const stoppedAt = clock.getNow();
       scheduler.entries.set(alarm.id, {
         alarmId: alarm.id,
@@ -121,6 +123,11 @@ export function createFakeAlarmScheduler(
       scheduler.stops = scheduler.stops.filter((stop) => new Date(stop.scheduledAt) > until);
     },
 
+    listPermittedEntries: () =>
+      [...scheduler.entries.values()].filter(
+        ({ delivery }) =>
+          permissions.statuses[delivery === 'system' ? 'alarms' : 'notifications'] === 'granted',
+      ),
     getRingingAlarm() {
       if (getDelivery() !== 'system') return null;
       for (const entry of scheduler.entries.values()) {

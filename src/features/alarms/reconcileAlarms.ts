@@ -12,6 +12,7 @@ const SYSTEM_ERROR: ScheduleResult = { systemAlarmId: null, refusalReason: 'syst
 function storeScheduleResult(store: AppStore, alarm: Alarm, result: ScheduleResult): void {
   if (alarm.systemAlarmId === result.systemAlarmId && alarm.refusalReason === result.refusalReason)
     return;
+  if (!store.getState().alarms.includes(alarm)) return;
   store.setState(({ alarms }) => ({
     alarms: alarms.map((stored) => (stored === alarm ? { ...alarm, ...result } : stored)),
   }));
@@ -54,8 +55,9 @@ async function scheduleMissingAlarms(
 /** Makes the system's alarms equal the enabled alarms, and stores each refusal on its alarm. */
 export async function reconcileAlarms(context: AppContext): Promise<void> {
   const { services, store } = context;
+  let status: AlarmSchedulerStatus;
   try {
-    const status = await services.alarmScheduler.getStatus();
+    status = await services.alarmScheduler.getStatus();
     store.setState({ alarmDelivery: status.delivery });
     applyAlarmStops(context, status);
     await cancelUnexpectedAlarms(context, status);
@@ -71,4 +73,7 @@ export async function reconcileAlarms(context: AppContext): Promise<void> {
     recordMissionShown(context);
     await reconcileRetryAlarm(context);
   }
+  // Stopping a one-time alarm removes it, also if a time zone or clock change left it enabled.
+  if (status.isRinging)
+    await scheduleMissingAlarms(context, await services.alarmScheduler.getStatus());
 }

@@ -1,3 +1,4 @@
+import { hasUnobservedOccurrence, markLostAlarms } from '~/features/alarms/lostAlarms';
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
 import { reconcileBlocker } from '~/features/blocker/reconcileBlocker';
 import { refreshDeviceSettings } from '~/features/permissions/refreshDeviceSettings';
@@ -44,7 +45,8 @@ export async function reconcileState(context: AppContext): Promise<void> {
   // Without the records, every scheduled alarm and shield would be removed as unexpected.
   if (context.store.getState().storageStatus !== 'ready') return;
 
-  // Synchronous, so that the mission shows without waiting for a native call.
+  // Conditional, so that a ringing alarm shows its mission without waiting for a native call.
+  if (hasUnobservedOccurrence(context)) await runStep(context, 'alarms', markLostAlarms);
   updateWakeEvents(context);
   context.store.setState({ hasReconciled: true });
   await Promise.all([

@@ -27,17 +27,18 @@ export function startReconciliation(context: AppContext): Unsubscribe {
   const { store } = context;
   const { appLifecycle, blockEnforcer, clock } = context.services;
   let cancelTimer: Unsubscribe | undefined;
+  let lastRunAt = clock.getNow();
 
   function runReconciliation(): void {
+    lastRunAt = clock.getNow();
     void reconcileState(context);
   }
 
   function restartTimer(): void {
     cancelTimer?.();
-    const state = store.getState();
     const nowMs = clock.getNow().getTime();
-    // Measured from the last reconciliation, so that a deadline that has just passed is not lost.
-    const deadline = getNextDeadline(state, new Date(state.wakeCheckpoint?.epochMs ?? nowMs));
+    // Measured from the start of the last run, so that a deadline that passes during it is not lost.
+    const deadline = getNextDeadline(store.getState(), min([lastRunAt, nowMs]));
     if (deadline !== null) {
       cancelTimer = clock.setTimeout(runReconciliation, Math.max(0, deadline.getTime() - nowMs));
     }

@@ -27,6 +27,13 @@ function listLoggedEvents(alarms: readonly Alarm[], stops: readonly AlarmStop[])
   );
 }
 
+/** Ignores the event id, which an edit of the alarm's time changes while the stop can still be logged. */
+function hasWakeEvent(wakeEvents: readonly WakeEvent[], stop: AlarmStop): boolean {
+  return wakeEvents.some(
+    ({ alarmId, scheduledAt }) => alarmId === stop.alarmId && scheduledAt === stop.scheduledAt,
+  );
+}
+
 /** Dismissed: stopped, with no retry alarm, and not shown within DISMISSAL_TIMEOUT_MINUTES. */
 function isDismissed(
   event: WakeEvent,
@@ -52,7 +59,8 @@ export function applyAlarmStops(
   const { alarms, wakeEvents, missionProgress } = store.getState();
   const now = services.clock.getNow();
 
-  const loggedEvents = listLoggedEvents(alarms, status.stops);
+  const newStops = status.stops.filter((stop) => !hasWakeEvent(wakeEvents, stop));
+  const loggedEvents = listLoggedEvents(alarms, newStops);
   store.setState({
     wakeEvents: appendWakeEvents(wakeEvents, loggedEvents),
     alarms: disableFiredAlarms(alarms, loggedEvents),

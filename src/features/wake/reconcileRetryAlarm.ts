@@ -47,6 +47,11 @@ function isSameRetryAlarm(first: RetryAlarm | null, second: RetryAlarm | null): 
   );
 }
 
+/** A later retry alarm belongs to another occurrence, or was scheduled before a clock change. */
+function isRetryImminent(retryAlarm: RetryAlarm | null, now: Date): boolean {
+  return retryAlarm !== null && retryAlarm.fireAt <= addSeconds(now, RETRY_DELAY_SECONDS);
+}
+
 async function keepRinging(
   { services, store }: AppContext,
   status: AlarmSchedulerStatus,
@@ -62,7 +67,7 @@ async function keepRinging(
   if (isAppAudible) {
     await alarmScheduler.setRetryAlarm(createRetryAlarm(event, clock.getNow()));
     await alarmScheduler.stopRinging();
-  } else if (status.retryAlarm === null && !status.isRinging) {
+  } else if (!isRetryImminent(status.retryAlarm, clock.getNow()) && !status.isRinging) {
     await alarmScheduler.setRetryAlarm(createRetryAlarm(event, clock.getNow()));
   }
 }

@@ -1,6 +1,8 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import type { Alarm } from '~/domain/alarm';
 import { isOneTimeAlarm } from '~/domain/alarmSchedule';
-import { appendWakeEvents, listDueWakeEvents } from '~/domain/dueWakeEvents';
+import { appendWakeEvents, clampActiveSince, listDueWakeEvents } from '~/domain/dueWakeEvents';
 import { isWakeEventExpired, type WakeEvent } from '~/domain/wakeEvent';
 import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
 import type { AppContext } from '~/state/appContext';
@@ -41,9 +43,10 @@ export function updateWakeEvents({ services, store }: AppContext): void {
   }
 
   const dueEvents = alarms.flatMap((alarm) => listDueWakeEvents(alarm, wakeCheckpoint, checkpoint));
+  const clampedAlarms = alarms.map((alarm) => clampActiveSince(alarm, wakeCheckpoint, checkpoint));
   store.setState({
     wakeEvents: appendWakeEvents(wakeEvents, dueEvents.filter(hasRung)),
-    alarms: disableFiredAlarms(alarms, dueEvents),
+    alarms: disableFiredAlarms(shallow(clampedAlarms, alarms) ? alarms : clampedAlarms, dueEvents),
     wakeCheckpoint: checkpoint,
   });
   skipWakeEvents(store, (event) => isWakeEventExpired(event, now));

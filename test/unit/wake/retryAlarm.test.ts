@@ -1,14 +1,8 @@
 import { completeWakeMission } from '~/features/wake/completeWakeMission';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
-import { waitUntilIdle } from '~test/launchApp';
+import { advanceTo, relaunchAt, waitUntilIdle } from '~test/launchApp';
 
-import {
-  advanceTo,
-  FIFTEEN_SQUATS,
-  launchWithAlarms,
-  listOutcomes,
-  relaunchAt,
-} from './wakeTestUtils';
+import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './wakeTestUtils';
 
 async function launchIntoMission() {
   const { app, services } = await launchWithAlarms([buildAlarm()]);

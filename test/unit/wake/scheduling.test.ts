@@ -2,8 +2,9 @@ import { deleteAlarm, saveAlarm } from '~/features/alarms/alarmActions';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
+import { relaunchAt } from '~test/launchApp';
 
-import { launchWithAlarms, relaunchAt } from './wakeTestUtils';
+import { launchWithAlarms } from './wakeTestUtils';
 
 it('does not reschedule an alarm that is already scheduled', async () => {
   const { app, services } = await launchWithAlarms([buildAlarm()]);

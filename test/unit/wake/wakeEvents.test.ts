@@ -4,15 +4,9 @@ import { completeWakeMission } from '~/features/wake/completeWakeMission';
 import { saveMissionProgress } from '~/features/wake/missionProgress';
 import { selectStreak } from '~/state/selectors';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
-import { launchApp, waitUntilIdle } from '~test/launchApp';
+import { advanceTo, launchApp, relaunchAt, waitUntilIdle } from '~test/launchApp';
 
-import {
-  advanceTo,
-  FIFTEEN_SQUATS,
-  launchWithAlarms,
-  listOutcomes,
-  relaunchAt,
-} from './wakeTestUtils';
+import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './wakeTestUtils';
 
 describe('creation', () => {
   it('creates a pending event at the fire time while the app is open', async () => {

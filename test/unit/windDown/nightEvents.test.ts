@@ -2,10 +2,10 @@ import { reconcileState } from '~/features/reconcile/reconcileState';
 import { completeRun, startRun } from '~/features/windDown/runActions';
 import { saveWindDown } from '~/features/windDown/saveWindDown';
 import { buildWindDown } from '~test/builders/windDownBuilders';
+import { advanceTo, relaunchAt } from '~test/launchApp';
 import { setTimeZone } from '~test/timeZone';
 
 import { launchWithWindDown, listNightOutcomes } from './launchWithWindDown';
-import { advanceTo, relaunchAt } from '../wake/wakeTestUtils';
 
 function launchWithPendingNight() {
   return launchWithWindDown({}, { now: '2027-01-11T23:00:00' });

@@ -1,9 +1,9 @@
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { saveWindDown } from '~/features/windDown/saveWindDown';
 import { buildWindDown } from '~test/builders/windDownBuilders';
+import { advanceTo } from '~test/launchApp';
 
 import { launchWithWindDown, listNightOutcomes } from './launchWithWindDown';
-import { advanceTo } from '../wake/wakeTestUtils';
 
 const NEVER_REQUESTED = { permissions: { notifications: 'undetermined' } };
 

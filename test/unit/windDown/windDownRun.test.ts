@@ -2,9 +2,9 @@ import { reconcileState } from '~/features/reconcile/reconcileState';
 import { completeRun, endStepEarly, startRun } from '~/features/windDown/runActions';
 import { saveWindDown } from '~/features/windDown/saveWindDown';
 import { buildWindDown } from '~test/builders/windDownBuilders';
+import { advanceTo, relaunchAt } from '~test/launchApp';
 
 import { launchWithWindDown, listNightOutcomes } from './launchWithWindDown';
-import { advanceTo, relaunchAt } from '../wake/wakeTestUtils';
 
 async function startRunAt(now = '2027-01-11T22:30:00', overrides = {}) {
   const app = await launchWithWindDown(overrides, { now });
