@@ -9,6 +9,7 @@ import { isOvernightWindow } from './blockWindow';
 import { ESCAPE_MINUTES } from './escapeUse';
 import type { DateTime } from './time';
 import {
+  getBackupSession,
   getEarliestCallbackTime,
   isWallClockSession,
   listBudgetMinutes,
@@ -59,32 +60,37 @@ function createDeadlineMonitors(
   ];
 }
 
+/** Returns a monitor that reports each of `minutes`, and shields once the budget is spent. */
+function createUsageMonitor(session: UsageSession, minutes: readonly number[]): BlockMonitor {
+  const { id, startedAt, budgetMinutes } = session;
+  const notBefore = getEarliestCallbackTime(addMinutes(startedAt, budgetMinutes));
+  const shield: ShieldAction = { type: 'shield', notBefore };
+  const overrunMinutes = OVERRUN_MINUTES.map((overrun) => budgetMinutes + overrun);
+  return {
+    id,
+    schedule: {
+      kind: 'dated',
+      start: new Date(startedAt),
+      end: addHours(startedAt, USAGE_MONITOR_HOURS),
+    },
+    startActions: [],
+    endActions: [shield],
+    thresholds: [...minutes, ...overrunMinutes].map((minute) => ({
+      minute,
+      actions: minute >= budgetMinutes ? [shield] : [],
+    })),
+  };
+}
+
 /** The first monitor has the id of `session`. */
 export function createSessionMonitors(session: UsageSession): BlockMonitor[] {
   const { id, startedAt, budgetMinutes } = session;
-  const earliestEnd = addMinutes(startedAt, budgetMinutes);
-  if (isWallClockSession(session)) return createDeadlineMonitors(id, startedAt, earliestEnd);
-
-  const shield: ShieldAction = { type: 'shield', notBefore: getEarliestCallbackTime(earliestEnd) };
-  const minutes = [
-    ...listBudgetMinutes(session),
-    ...OVERRUN_MINUTES.map((overrun) => budgetMinutes + overrun),
-  ];
+  if (isWallClockSession(session)) {
+    return createDeadlineMonitors(id, startedAt, addMinutes(startedAt, budgetMinutes));
+  }
   return [
-    {
-      id,
-      schedule: {
-        kind: 'dated',
-        start: new Date(startedAt),
-        end: addHours(startedAt, USAGE_MONITOR_HOURS),
-      },
-      startActions: [],
-      endActions: [shield],
-      thresholds: minutes.map((minute) => ({
-        minute,
-        actions: minute >= budgetMinutes ? [shield] : [],
-      })),
-    },
+    createUsageMonitor(session, listBudgetMinutes(session)),
+    createUsageMonitor(getBackupSession(session), [budgetMinutes]),
   ];
 }
 

@@ -30,7 +30,7 @@ export function getBlockState(
   if (now < window.start) return { kind: 'windowUpcoming', window };
 
   const escapeUse = findEscapeUse(escapeUses, window);
-  if (escapeUse !== null && new Date(escapeUse.at) <= now) {
+  if (escapeUse?.timerStart !== undefined && new Date(escapeUse.at) <= now) {
     const escapeEnd = getEscapeEnd(escapeUse, window);
     if (now < escapeEnd) return { kind: 'escaped', window, escapeUse, escapeEnd };
   }

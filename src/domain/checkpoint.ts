@@ -14,7 +14,7 @@ export const checkpointSchema = z.object({
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /** Uses the monotonic clock, unless a reboot has reset it since `previous`. */
-function getElapsedMs(previous: Checkpoint, current: Checkpoint): number {
+export function getElapsedMs(previous: Checkpoint, current: Checkpoint): number {
   const hasRebooted = current.monotonicMs < previous.monotonicMs;
   return hasRebooted
     ? Math.max(current.monotonicMs, current.epochMs - previous.epochMs)

@@ -46,6 +46,15 @@ export function listBudgetMinutes(session: UsageSession): number[] {
   return Array.from({ length: session.budgetMinutes }, (_, index) => index + 1);
 }
 
+/**
+ * Returns a second count of the same budget, from the earliest time at which `session` can be spent.
+ * It ends a session whose thresholds fired before that time, since those do not fire again.
+ */
+export function getBackupSession(session: UsageSession): UsageSession {
+  const startedAt = toDateTime(addMinutes(session.startedAt, session.budgetMinutes));
+  return { ...session, id: `${session.id}-backup`, startedAt };
+}
+
 /** Returns the reports that claim more usage than the time elapsed in `session`. */
 function listImplausibleReports(
   session: UsageSession,

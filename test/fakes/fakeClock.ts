@@ -1,7 +1,7 @@
 import type { Clock } from '~/services/clock';
 import type { Unsubscribe } from '~/services/subscription';
 
-const INITIAL_UPTIME_MS = 3_600_000;
+export const INITIAL_UPTIME_MS = 3_600_000;
 
 export interface FakeClock extends Clock {
   /** Advances both clocks, and fires each timer at its due time. */

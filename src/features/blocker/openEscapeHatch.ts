@@ -3,6 +3,7 @@ import { getBlockState } from '~/domain/blockState';
 import { type EscapeUse, findReasonIssue } from '~/domain/escapeUse';
 import { normalizeText } from '~/domain/text';
 import { toDateTime, toLocalDate } from '~/domain/time';
+import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { runStep } from '~/features/reconcile/runStep';
 import type { AppContext } from '~/state/appContext';
@@ -30,6 +31,7 @@ async function attemptEscape(context: AppContext, reason: string): Promise<Escap
     windowDate: toLocalDate(state.window.start),
     at: toDateTime(now),
     reason: normalizeText(reason),
+    timerStart: readCheckpoint(clock),
   };
   const escapeUses = [...records.escapeUses, escapeUse];
   const deadlineMs = clock.getMonotonicMs() + MONITOR_START_TIMEOUT_MS;
@@ -38,12 +40,13 @@ async function attemptEscape(context: AppContext, reason: string): Promise<Escap
     getBlockPlan({ ...records, escapeUses }, null, now).monitors,
   );
   if (clock.getMonotonicMs() >= deadlineMs) return 'failed';
-  // The window can end, or be erased, while the monitors start.
+  // The window can end, or be erased, during each native call.
   if (!isWindowEnforced(context)) return 'refused';
 
   await blockEnforcer.unshield();
   if (blockEnforcer.isShieldActive()) return 'failed';
-  store.setState({ escapeUses });
+  if (!isWindowEnforced(context)) return 'refused';
+  store.setState({ escapeUses: [...store.getState().escapeUses, escapeUse] });
   return 'opened';
 }
 

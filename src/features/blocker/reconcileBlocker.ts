@@ -1,6 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { type BlockPlan, getBlockPlan } from '~/domain/blockPlan';
+import { isEscapeTimerExpired } from '~/domain/escapeUse';
+import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
 import type { AppContext } from '~/state/appContext';
 
 import { selectBlockRecords } from './blockerSelectors';
@@ -16,6 +18,19 @@ import { presentShield } from './shieldPresentation';
 function readPlan({ services, store }: AppContext): BlockPlan {
   const state = store.getState();
   return getBlockPlan(selectBlockRecords(state), state.usageSession, services.clock.getNow());
+}
+
+function endExpiredEscapes({ services, store }: AppContext): void {
+  const { escapeUses } = store.getState();
+  const checkpoint = readCheckpoint(services.clock);
+  if (!escapeUses.some((escapeUse) => isEscapeTimerExpired(escapeUse, checkpoint))) return;
+  store.setState({
+    escapeUses: escapeUses.map((escapeUse) =>
+      isEscapeTimerExpired(escapeUse, checkpoint)
+        ? { ...escapeUse, timerStart: undefined }
+        : escapeUse,
+    ),
+  });
 }
 
 async function reconcileSelection({ services, store }: AppContext): Promise<void> {
@@ -49,6 +64,7 @@ export async function reconcileBlocker(context: AppContext): Promise<void> {
   const { blockEnforcer } = context.services;
   debitUsage(context);
   compactStoredLedger(context);
+  endExpiredEscapes(context);
   if (blockEnforcer.getPermission() !== 'granted') return;
 
   await reconcileSelection(context);

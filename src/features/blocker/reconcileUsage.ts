@@ -3,7 +3,12 @@ import { memoizeOne } from 'memoize-one';
 import { createSessionMonitors } from '~/domain/blockPlan';
 import { getBlockState } from '~/domain/blockState';
 import { compactLedger, getCompactionCutoff } from '~/domain/earnLedger';
-import { debitSession, listValidReports, planNextSession } from '~/domain/usageSession';
+import {
+  debitSession,
+  getBackupSession,
+  listValidReports,
+  planNextSession,
+} from '~/domain/usageSession';
 import type { AppContext } from '~/state/appContext';
 
 import { selectBalanceSeconds, selectBlockRecords } from './blockerSelectors';
@@ -28,8 +33,10 @@ export function compactStoredLedger({ services, store }: AppContext): void {
 export function debitUsage({ services, store }: AppContext): void {
   const { usageSession, earnLedger } = store.getState();
   if (usageSession === null) return;
-  const reports = services.blockEnforcer.listUsageReports(usageSession.id);
-  const validReports = listValidReports(usageSession, reports, services.clock.getNow());
+  const { blockEnforcer, clock } = services;
+  const validReports = [usageSession, getBackupSession(usageSession)].flatMap((session) =>
+    listValidReports(session, blockEnforcer.listUsageReports(session.id), clock.getNow()),
+  );
   const changes = debitSession(usageSession, validReports, earnLedger);
   if (changes !== null) store.setState(changes);
 }

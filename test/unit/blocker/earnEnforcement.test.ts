@@ -158,6 +158,32 @@ describe.each(ENFORCERS)('Earn on the %s enforcer', (enforcer) => {
       expect(phone.screenTime.isShieldActive()).toBe(false);
     });
 
+    it('shields after the balance is used later, although the thresholds fired early', async () => {
+      const phone = await launchAndTerminate({ balanceMinutes: 15 });
+      phone.screenTime.fireThresholdsEarly();
+      phone.clock.jumpTo('2027-01-11T14:00:00');
+
+      expect(await phone.simulateUsage(60)).toBe(15);
+    });
+
+    it('allows at most twice the balance after early thresholds', async () => {
+      const phone = await launchAndTerminate({ balanceMinutes: 15 });
+      phone.screenTime.fireThresholdsEarly();
+
+      expect(await phone.simulateUsage(60)).toBe(30);
+    });
+
+    it('debits a balance that is used after the thresholds fired early', async () => {
+      const phone = await launchAndTerminate({ balanceMinutes: 15 });
+      phone.screenTime.fireThresholdsEarly();
+      phone.clock.jumpTo('2027-01-11T14:00:00');
+      await phone.simulateUsage(60);
+
+      await phone.relaunchApp();
+
+      expect(phone.getBalanceSeconds()).toBe(0);
+    });
+
     it('debits only the usage before early thresholds, and counts the rest again', async () => {
       const phone = await launchAndTerminate({ balanceMinutes: 15 });
       await phone.simulateUsage(2);

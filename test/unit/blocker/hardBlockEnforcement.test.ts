@@ -123,6 +123,31 @@ describe.each(ENFORCERS)('Hard Block 22:00–07:00, Mon–Fri, on the %s enforce
       expect(await phone.simulateUsage(60)).toBe(10);
     });
 
+    it.each(['23:09', '23:30'])(
+      'is over if the clock is set back from %s to 23:01',
+      async (time) => {
+        const phone = await escapeAndTerminate('2027-01-11T23:00');
+        phone.clock.jumpTo(`2027-01-11T${time}`);
+        phone.clock.setWallClock('2027-01-11T23:01');
+
+        await phone.relaunchApp();
+
+        expect(phone.screenTime.isShieldActive()).toBe(true);
+      },
+    );
+
+    it('stays over after a reboot with the clock set back', async () => {
+      const phone = await escapeAndTerminate('2027-01-11T23:00');
+      phone.clock.jumpTo('2027-01-11T23:30');
+      await phone.relaunchApp();
+      phone.clock.setWallClock('2027-01-11T23:01');
+      phone.clock.setMonotonicMs(0);
+
+      await phone.relaunchApp();
+
+      expect(phone.screenTime.isShieldActive()).toBe(true);
+    });
+
     it('keeps its end after a relaunch that finds no monitors', async () => {
       const phone = await escapeAndTerminate('2027-01-11T23:00');
       phone.clock.jumpTo('2027-01-11T23:04');
