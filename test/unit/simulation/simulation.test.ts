@@ -1,0 +1,56 @@
+import { APPLIERS, simulateYear, YEAR_MS } from './simulateYear';
+
+const DEFAULT_SEEDS = '1-6';
+
+const EXPECTED_OUTCOMES = [
+  ...['wake pending', 'wake completed', 'wake skipped', 'alarm stopped'],
+  ...['night pending', 'night completed', 'night missed'],
+  ...['delivery system', 'delivery notification', 'delivery null'],
+  ...['refusal permissionMissing', 'refusal limitReached', 'refusal systemError'],
+  ...['earn open', 'earn shielded', 'ledger checkIn', 'ledger usage'],
+  ...['hard open', 'hard shielded', 'window saved', 'window locked'],
+  ...['escape opened', 'escape refused', 'escape failed'],
+  ...['storage unsaved', 'alarms failed', 'blocker failed'],
+];
+
+/** Parses one seed ("17") or an inclusive range ("1-1000"). */
+function parseSeeds(text) {
+  const [, first, last = first] = /^(\d+)(?:-(\d+))?$/.exec(text) ?? [];
+  if (!(Number(first) <= Number(last))) {
+    throw new RangeError(`SIMULATION_SEEDS must be a seed or an ascending range, got "${text}"`);
+  }
+  return Array.from({ length: last - first + 1 }, (_, index) => Number(first) + index);
+}
+
+describe('a simulated year', () => {
+  const customSeeds = process.env.SIMULATION_SEEDS;
+  const totals = { eventCount: 0, reconciliationCount: 0 };
+
+  afterAll(() => {
+    if (customSeeds) process.stdout.write(`Seeds ${customSeeds}: ${JSON.stringify(totals)}\n`);
+  });
+
+  it.each(parseSeeds(customSeeds ?? DEFAULT_SEEDS))(
+    'keeps every invariant with seed %i',
+    async (seed) => {
+      const { model, log, reconciliationCount } = await simulateYear(seed);
+      totals.eventCount += log.length;
+      totals.reconciliationCount += reconciliationCount;
+
+      expect(model.elapsedMs).toBeGreaterThanOrEqual(YEAR_MS);
+    },
+  );
+
+  it('reaches every kind of event and outcome with the default seeds', async () => {
+    const missingNames = new Set([...Object.keys(APPLIERS), ...EXPECTED_OUTCOMES]);
+
+    for (const seed of parseSeeds(DEFAULT_SEEDS)) {
+      if (missingNames.size === 0) break;
+      const { log, outcomes } = await simulateYear(seed);
+      log.forEach(({ event }) => missingNames.delete(event.kind));
+      outcomes.forEach((outcome) => missingNames.delete(outcome));
+    }
+
+    expect([...missingNames]).toEqual([]);
+  });
+});
