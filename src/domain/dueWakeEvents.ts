@@ -1,4 +1,6 @@
 import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Alarm } from './alarm';
 import { listOccurrences } from './alarmSchedule';
@@ -23,6 +25,15 @@ export function clampActiveSince(
     : alarm;
 }
 
+/**
+ * Always includes the last WAKE_TIMEOUT_MINUTES since `previous` on the wall clock. A reboot looks
+ * like a clock change once the new uptime exceeds the old one, and must not hide a ringing alarm.
+ */
+function getIntervalStart(previous: Checkpoint, current: Checkpoint): Date {
+  const wallClockStart = max([previous.epochMs, subMinutes(current.epochMs, WAKE_TIMEOUT_MINUTES)]);
+  return min([getDueIntervalStart(previous, current, WAKE_TIMEOUT_MINUTES), wallClockStart]);
+}
+
 /** Returns a pending event for each occurrence of `alarm` between the two checkpoints. */
 export function listDueWakeEvents(
   alarm: Alarm,
@@ -31,8 +42,7 @@ export function listDueWakeEvents(
 ): WakeEvent[] {
   const now = new Date(current.epochMs);
   const activeSince = new Date(clampActiveSince(alarm, previous, current).activeSince);
-  const intervalStart =
-    previous === null ? activeSince : getDueIntervalStart(previous, current, WAKE_TIMEOUT_MINUTES);
+  const intervalStart = previous === null ? activeSince : getIntervalStart(previous, current);
   return listOccurrences(alarm, max([intervalStart, activeSince]), now).map((fireAt) =>
     createWakeEvent(alarm, toDateTime(fireAt)),
   );

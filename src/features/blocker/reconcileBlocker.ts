@@ -1,6 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { type BlockPlan, getBlockPlan } from '~/domain/blockPlan';
+import { getBlockState } from '~/domain/blockState';
 import { isEscapeTimerExpired } from '~/domain/escapeUse';
 import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
 import type { AppContext } from '~/state/appContext';
@@ -18,6 +19,12 @@ import { presentShield } from './shieldPresentation';
 function readPlan({ services, store }: AppContext): BlockPlan {
   const state = store.getState();
   return getBlockPlan(selectBlockRecords(state), state.usageSession, services.clock.getNow());
+}
+
+/** Returns true if the apps may be open only while a monitor runs that shields them again. */
+function isAccessLimited({ services, store }: AppContext): boolean {
+  const { kind } = getBlockState(selectBlockRecords(store.getState()), services.clock.getNow());
+  return kind === 'earnOpen' || kind === 'escaped';
 }
 
 function endExpiredEscapes({ services, store }: AppContext): void {
@@ -57,8 +64,8 @@ async function reconcileShield(context: AppContext): Promise<void> {
 
 /**
  * Debits reported usage, then repairs the differences between the records and Screen Time. The
- * shield is applied before any monitor starts, and lifted only after every monitor runs. Starting
- * a monitor can be slow, so each step reads the plan again.
+ * shield is applied before any monitor starts. For earned minutes or an escape it is lifted only
+ * after every monitor runs. Starting a monitor can be slow, so each step reads the plan again.
  */
 export async function reconcileBlocker(context: AppContext): Promise<void> {
   const { blockEnforcer } = context.services;
@@ -69,7 +76,7 @@ export async function reconcileBlocker(context: AppContext): Promise<void> {
 
   await reconcileSelection(context);
   endObsoleteSession(context);
-  if (readPlan(context).isShielded) await reconcileShield(context);
+  if (readPlan(context).isShielded || !isAccessLimited(context)) await reconcileShield(context);
   await renewSession(context);
   await stopUnexpectedMonitors(blockEnforcer, readPlan(context).monitors);
   await startMissingMonitors(blockEnforcer, readPlan(context).monitors);

@@ -3,6 +3,7 @@ import { startOfSecond } from 'date-fns/startOfSecond';
 
 import type { Alarm } from '~/domain/alarm';
 import { appendWakeEvents } from '~/domain/dueWakeEvents';
+import { getRecordedDate, getRecordedTime } from '~/domain/time';
 import {
   createWakeEvent,
   isWakeEventExpired,
@@ -30,7 +31,10 @@ function listLoggedEvents(alarms: readonly Alarm[], stops: readonly AlarmStop[])
 /** Ignores the event id, which an edit of the alarm's time changes while the stop can still be logged. */
 function hasWakeEvent(wakeEvents: readonly WakeEvent[], stop: AlarmStop): boolean {
   return wakeEvents.some(
-    ({ alarmId, scheduledAt }) => alarmId === stop.alarmId && scheduledAt === stop.scheduledAt,
+    ({ alarmId, scheduledAt }) =>
+      alarmId === stop.alarmId &&
+      getRecordedDate(scheduledAt) === getRecordedDate(stop.scheduledAt) &&
+      getRecordedTime(scheduledAt) === getRecordedTime(stop.scheduledAt),
   );
 }
 

@@ -16,6 +16,15 @@ async function advancePastTimeout(phone) {
 }
 
 describe('failing framework', () => {
+  it('lifts the shield outside a window although its monitors are refused', async () => {
+    const phone = await launchBlocker('fake');
+    phone.screenTime.startMonitor = () => Promise.reject(new Error('startMonitor failed'));
+
+    await phone.saveConfig({ mode: 'hard' });
+
+    expect(phone.screenTime.isShieldActive()).toBe(false);
+  });
+
   it('keeps a credit, and opens the apps at the next launch', async () => {
     const phone = await launchBlocker('fake');
     phone.screenTime.isFailing = true;

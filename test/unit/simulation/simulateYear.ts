@@ -30,6 +30,17 @@ function describeFailure(seed, { log }, error) {
   ].join('\n');
 }
 
+function summarizeSimulation({ model, log, reconciliationCount, outcomes }) {
+  const eventKinds = new Set(log.map(({ event }) => event.kind));
+  return {
+    elapsedMs: model.elapsedMs,
+    eventCount: log.length,
+    reconciliationCount,
+    eventKinds,
+    outcomes,
+  };
+}
+
 /** Applies the events of `seed` to a new install for YEAR_MS. Rejects if an invariant fails. */
 export async function simulateYear(seed) {
   const simulation = {
@@ -56,5 +67,5 @@ export async function simulateYear(seed) {
       throw new Error(describeFailure(seed, simulation, error), { cause: error });
     }
   }
-  return simulation;
+  return summarizeSimulation(simulation);
 }

@@ -109,6 +109,17 @@ describe('time zone and clock changes', () => {
     expect([...services.alarmScheduler.entries.keys()]).toEqual(['alarm-1']);
   });
 
+  it('fires after a reboot whose uptime has just exceeded the previous uptime of 60 minutes', async () => {
+    const { app, services } = await launchWithAlarms([buildAlarm()]);
+    app.terminate();
+    services.clock.jumpTo('2027-01-11T06:10:00');
+    services.clock.setMonotonicMs(0);
+
+    const relaunched = await relaunchAt(app, '2027-01-11T07:15:00');
+
+    expect(listOutcomes(relaunched)).toEqual(['2027-01-11T07:00:00+01:00 pending']);
+  });
+
   it('records a skip across a reboot', async () => {
     const { app, services } = await launchWithAlarms([buildAlarm()]);
     app.terminate();
