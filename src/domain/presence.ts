@@ -10,7 +10,7 @@ const MOVEMENT_TIMEOUT_MS = 2000;
 const MIN_DISPLACEMENT = 0.015;
 const MIN_JOINT_COUNT = 4;
 
-export interface PresenceTracker {
+interface PresenceTracker {
   addFrame(frame: PoseFrame, nowMs: number): void;
   getPresence(nowMs: number): Presence;
 }

@@ -1,7 +1,7 @@
 /** At least 80% of counted reps have a person in view, so at most 1 in 5 has none. */
 const REPS_PER_UNSEEN_REP = 5;
 
-export interface RepTally {
+interface RepTally {
   repsDone: number;
   /** Counted reps during which no moving person was in view. */
   unseenRepCount: number;

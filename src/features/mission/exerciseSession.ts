@@ -24,7 +24,7 @@ export interface ExerciseState {
   hint: MissionHint;
 }
 
-export interface ExerciseSession {
+interface ExerciseSession {
   /** Changes only when a displayed value changes, not on every frame. */
   store: StoreApi<ExerciseState>;
   /** Runs the sensors until the returned function is called. Progress carries over between calls. */
