@@ -1,10 +1,11 @@
-import { type ReactElement, useId } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Circle, Defs, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { celestialColors, type DayPhase, skies } from '~/theme/skies';
 
 import { CelestialBody } from './CelestialBody';
+import { VerticalGradient } from './VerticalGradient';
 
 const GRADIENT_OFFSETS = [0, 0.53, 0.86, 1];
 const HILL_HEIGHT = 48;
@@ -24,28 +25,27 @@ interface SkyProps {
   horizonY: number;
   /** The sun or moon. `x` and `y` are fractions of the parent's size; `radius` is in points. */
   body?: { x: number; y: number; radius: number; isRising?: boolean };
+  /** False for a small sky, where a star beside text reads as punctuation. */
+  hasStars?: boolean;
 }
 
 /** Fills its parent with the landscape of `dayPhase`. */
-export function Sky({ dayPhase, horizonY, body }: SkyProps): ReactElement {
-  const gradientId = useId();
+export function Sky({ dayPhase, horizonY, body, hasStars = true }: SkyProps): ReactElement {
   const { gradient, farHill, nearHill } = skies[dayPhase];
+  const stops = GRADIENT_OFFSETS.map((offset, index) => ({
+    offset,
+    stopColor: gradient[index] ?? nearHill,
+  }));
   return (
     <View aria-hidden style={[styles.sky, { backgroundColor: nearHill }]}>
       <View style={{ height: `${horizonY * 100}%` }}>
         <View style={styles.gradient}>
-          <Svg width="100%" height="100%">
-            <Defs>
-              <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-                {gradient.map((color, index) => (
-                  <Stop key={color} offset={GRADIENT_OFFSETS[index]} stopColor={color} />
-                ))}
-              </LinearGradient>
-            </Defs>
-            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-            {STARS.slice(0, STAR_COUNTS[dayPhase]).map((star) => (
-              <Circle key={star.cy} fill={celestialColors.star} {...star} />
-            ))}
+          <VerticalGradient stops={stops} />
+          <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+            {hasStars &&
+              STARS.slice(0, STAR_COUNTS[dayPhase]).map((star) => (
+                <Circle key={star.cy} fill={celestialColors.star} {...star} />
+              ))}
           </Svg>
         </View>
       </View>

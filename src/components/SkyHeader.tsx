@@ -18,6 +18,7 @@ export function SkyHeader({ dayPhase, title }: SkyHeaderProps): ReactElement {
     <View style={styles.header}>
       <Sky
         dayPhase={dayPhase}
+        hasStars={false}
         horizonY={0.78}
         body={{ x: 0.84, y: dayPhase === 'morning' ? 0.72 : 0.38, radius: 16 }}
       />
