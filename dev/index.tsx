@@ -5,6 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { fonts } from '~/theme/typography';
 
 import { DeviceProvider } from './device/device';
@@ -12,6 +13,9 @@ import { startDevice } from './device/startDevice';
 import { DevShell } from './frame/DevShell';
 import { runScenario } from './scenarios/runScenario';
 import { takeScenarioFromUrl } from './scenarios/scenarios';
+
+// react-native-web lacks this method, and a browser has no VoiceOver queue.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 const scenario = takeScenarioFromUrl();
 const device = startDevice(scenario);

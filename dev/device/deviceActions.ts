@@ -19,13 +19,17 @@ export function changeSystemSettings(
 }
 
 /** Moves the clock to the next alarm. Saves a sample alarm first if none is enabled. */
-export async function ringNextAlarm({ services, context }: Device): Promise<void> {
+export async function ringNextAlarm(
+  { services, context }: Device,
+  { isLocked }: { isLocked: boolean },
+): Promise<void> {
   const { clock } = services;
   const { alarms } = context.store.getState();
   if (!alarms.some((alarm) => alarm.enabled)) {
     const alarm = alarms[0] ?? buildAlarm();
     await saveAlarm(context, alarm.id, alarm);
   }
+  if (isLocked) services.appLifecycle.setState('background');
   const nearest = findNearestOccurrence(context.store.getState().alarms, clock.getNow());
   if (nearest !== null) clock.jumpTo(nearest.fireAt);
 }

@@ -9,6 +9,7 @@ import { FakeCameraPreview } from '../views/FakeCameraPreview';
 import { FakeCodeScanner } from '../views/FakeCodeScanner';
 import { FakeConfirmDialog } from '../views/FakeConfirmDialog';
 import { FakeLockScreen } from '../views/FakeLockScreen';
+import { FakeSpeaker } from '../views/FakeSpeaker';
 import { FakeTimePicker } from '../views/FakeTimePicker';
 
 const VIEWS: DeviceViews = {
@@ -26,6 +27,7 @@ export function PhoneScreen({ insets }: { insets: EdgeInsets }): ReactElement {
       {device && <App context={device.context} views={VIEWS} />}
       <FakeConfirmDialog />
       <FakeLockScreen />
+      <FakeSpeaker />
     </SafeAreaInsetsContext>
   );
 }

@@ -38,13 +38,18 @@ export function AlarmControls(): ReactElement {
           label="Ring the next alarm"
           icon="alarm"
           isDisabled={isSystemAlarmRinging}
-          onPress={() => ringNextAlarm(device)}
+          onPress={() => ringNextAlarm(device, { isLocked })}
         />
       )}
       <PanelSection title="System alarm" status={getSystemAlarmStatus(device.services)}>
         <PanelButton
           label={isLocked ? 'Unlock phone' : 'Lock phone'}
           onPress={() => appLifecycle.setState(isLocked ? 'active' : 'background')}
+        />
+        <PanelButton
+          label="Ring while locked"
+          isDisabled={isMissionPending || isSystemAlarmRinging}
+          onPress={() => ringNextAlarm(device, { isLocked: true })}
         />
         <PanelButton
           label="Press Stop"

@@ -1,6 +1,7 @@
 import { DEFAULT_BLOCK_CONFIG, type BlockConfig } from '~/domain/blockConfig';
 import { toDateTime } from '~/domain/time';
 import type { WindDown } from '~/domain/windDown';
+import { DEFAULT_WIND_DOWN_SETTINGS } from '~/features/windDown/windDownDraft';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 import type { FakeDeviceOptions } from '~test/fakes/fakeServices';
 
@@ -16,15 +17,7 @@ export const SAMPLE_BLOCK_CONFIG: BlockConfig = {
 };
 
 export const SAMPLE_WIND_DOWN: WindDown = {
-  startTime: '22:30',
-  steps: [
-    { text: 'Dim the lights', minutes: 2 },
-    { text: 'Write tomorrow’s list', minutes: 5 },
-    { text: 'Lay out your clothes', minutes: 3 },
-  ],
-  proofMethod: 'charger',
-  codePayload: null,
-  enabled: true,
+  ...DEFAULT_WIND_DOWN_SETTINGS,
   activeSince: toDateTime(SAMPLE_NOW),
 };
 

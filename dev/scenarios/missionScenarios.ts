@@ -7,6 +7,7 @@ import { SIMULATED_REP_MS } from '~test/fakes/simulatedMovement';
 import type { ScenarioGroup } from './scenario';
 import { advanceClock, pressControl, waitForRender } from './userActions';
 import type { Device } from '../device/device';
+import { ringNextAlarm } from '../device/deviceActions';
 import { buildSampleAlarm, LONGEST_LABEL } from '../sampleData/sampleAlarms';
 import { buildSampleDevice } from '../sampleData/sampleDevice';
 
@@ -47,11 +48,7 @@ export const MISSION_SCENARIOS: ScenarioGroup = {
   alarmRinging: { buildDevice: buildRingingDevice },
   alarmOnLockScreen: {
     buildDevice: buildSampleDevice,
-    async runSteps({ services }) {
-      services.appLifecycle.setState('background');
-      await waitForRender();
-      services.clock.jumpTo('2027-01-15T07:00:00');
-    },
+    runSteps: (device) => ringNextAlarm(device, { isLocked: true }),
   },
   missionSquats: {
     buildDevice: buildRingingDevice,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { radii, spacing } from '~/theme/tokens';
@@ -12,15 +12,19 @@ interface SwipeToDeleteProps {
   /** The accessible name of the revealed button. */
   label: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** While `isSwiped` is true the row must ignore presses: releasing a swipe is not a press. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <PressableScale
           aria-label={label}
@@ -37,7 +41,7 @@ export function SwipeToDelete({ label, onDelete, children }: SwipeToDeleteProps)
         </PressableScale>
       )}
     >
-      {children}
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }

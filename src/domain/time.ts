@@ -23,6 +23,11 @@ export type DateTime = z.infer<typeof dateTimeSchema>;
 /** 0 is Sunday. */
 export const weekdaysSchema = z.array(z.int().min(0).max(6));
 
+/** Rounds up. */
+export function toWholeMinutes(seconds: number): number {
+  return Math.ceil(seconds / SECONDS_PER_MINUTE);
+}
+
 export function toDateTime(date: Date): DateTime {
   return formatISO(date);
 }

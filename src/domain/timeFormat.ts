@@ -10,6 +10,7 @@ import {
 import { getWeekdayName } from './weekdays';
 
 const HOURS_PER_DAY = 24;
+const MIN_DISPLAYED_DAYS = 2;
 
 export interface ClockTimeParts {
   digits: string;
@@ -39,9 +40,17 @@ export function formatDuration(totalMinutes: number): string {
   const days = Math.floor(totalHours / HOURS_PER_DAY);
   const hours = totalHours % HOURS_PER_DAY;
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  if (days > 0) return hours === 0 ? `${days} d` : `${days} d ${hours} h`;
-  if (hours > 0) return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (days >= MIN_DISPLAYED_DAYS) return hours === 0 ? `${days} d` : `${days} d ${hours} h`;
+  if (totalHours > 0) return minutes === 0 ? `${totalHours} h` : `${totalHours} h ${minutes} min`;
   return `${minutes} min`;
+}
+
+/** Shortens a formatted duration such as "7 h 5 min" to "7 h 05", for large numerals. */
+export function shortenDuration(duration: string): string {
+  return duration.replace(
+    /h (\d+) min$/,
+    (_, minutes: string) => `h ${padTwoDigits(Number(minutes))}`,
+  );
 }
 
 /** Formats the duration from `now` to `target`, rounded up to whole minutes. */

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver speak `message` on mount and on each change. iOS has no live regions. */
+/** Queues `message` for VoiceOver on mount and on each change. iOS has no live regions. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
+    if (message !== null)
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

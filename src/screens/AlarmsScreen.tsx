@@ -7,6 +7,7 @@ import { Screen } from '~/components/Screen';
 import { formatAlarmsSummary, sortAlarms } from '~/features/alarms/alarmPresentation';
 import { AlarmRow } from '~/features/alarms/AlarmRow';
 import { NotificationDeliveryNotice } from '~/features/alarms/NotificationDeliveryNotice';
+import { UnsavedChangesBanner } from '~/features/failures/UnsavedChangesBanner';
 import { useAppStore } from '~/hooks/useAppStore';
 import { useNow } from '~/hooks/useNow';
 import type { TabScreenProps } from '~/navigation/routeTypes';
@@ -29,6 +30,7 @@ export function AlarmsScreen({ navigation }: TabScreenProps<'Alarms'>): ReactEle
         )
       }
     >
+      <UnsavedChangesBanner />
       {sortAlarms(alarms).map((alarm) => (
         <AlarmRow key={alarm.id} alarm={alarm} onEdit={() => openEditor(alarm.id)} />
       ))}

@@ -13,6 +13,7 @@ import { NoAppsSection } from '~/features/blocker/NoAppsSection';
 import { formatSelection } from '~/features/blocker/settingsPresentation';
 import { useAppPicker } from '~/features/blocker/useAppPicker';
 import { useBlockStatus } from '~/features/blocker/useBlockStatus';
+import { UnsavedChangesBanner } from '~/features/failures/UnsavedChangesBanner';
 import { useAppContext } from '~/hooks/useAppContext';
 import { useDeviceViews } from '~/hooks/useDeviceViews';
 import type { TabScreenProps } from '~/navigation/routeTypes';
@@ -53,6 +54,7 @@ export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactE
             action={{ label: 'Dismiss', onPress: picker.dismissError }}
           />
         )}
+        <UnsavedChangesBanner />
         <EnforcementBanner />
         <SegmentedControl
           label="Mode"

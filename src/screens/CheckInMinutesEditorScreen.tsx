@@ -18,7 +18,7 @@ import { useAppStore } from '~/hooks/useAppStore';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '~/navigation/routeTypes';
 
-const RANGE_ERROR = `Enter a whole number from ${MIN_MINUTES_PER_CHECK_IN} to ${MAX_MINUTES_PER_CHECK_IN}.`;
+const RANGE_ERROR = `Choose ${MIN_MINUTES_PER_CHECK_IN} to ${MAX_MINUTES_PER_CHECK_IN} minutes.`;
 
 export function CheckInMinutesEditorScreen({
   navigation,

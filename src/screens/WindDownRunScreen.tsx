@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '~/components/Button';
+import { SymbolArtwork } from '~/components/SymbolArtwork';
 import { GoodNightView } from '~/features/windDown/GoodNightView';
 import { NightLayout } from '~/features/windDown/NightLayout';
 import { NightPrompt } from '~/features/windDown/NightPrompt';
@@ -8,7 +9,6 @@ import { ProofView } from '~/features/windDown/ProofView';
 import { completeRun, discardRun, type RunResult } from '~/features/windDown/runActions';
 import { RunProgress } from '~/features/windDown/RunProgress';
 import { StepTimer } from '~/features/windDown/StepTimer';
-import { SymbolArtwork } from '~/features/windDown/SymbolArtwork';
 import { useStepChime } from '~/features/windDown/useStepChime';
 import { useAppContext } from '~/hooks/useAppContext';
 import { useAppStore } from '~/hooks/useAppStore';
@@ -37,8 +37,8 @@ export function WindDownRunScreen({ navigation }: RootScreenProps<'WindDownRun'>
     return (
       <NightLayout onClose={closeRun}>
         <NightPrompt
-          artwork={<SymbolArtwork icon="cloudy-night-outline" />}
-          title="This run has ended"
+          artwork={<SymbolArtwork icon="cloudy-night-outline" tone="night" />}
+          title="This wind-down has ended"
           message="It was left before your phone was put away, so it didn’t count."
         >
           <Button label="Done" variant="secondaryOnSky" onPress={closeRun} />

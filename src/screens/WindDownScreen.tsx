@@ -5,6 +5,7 @@ import { Button } from '~/components/Button';
 import { EmptyState } from '~/components/EmptyState';
 import { IconButton } from '~/components/IconButton';
 import { Screen } from '~/components/Screen';
+import { UnsavedChangesBanner } from '~/features/failures/UnsavedChangesBanner';
 import { PlanList } from '~/features/windDown/PlanList';
 import { ReminderNotice } from '~/features/windDown/ReminderNotice';
 import { ResearchNote } from '~/features/windDown/ResearchNote';
@@ -30,6 +31,7 @@ export function WindDownScreen({ navigation }: TabScreenProps<'WindDown'>): Reac
       subtitle="End the day with your phone away"
       action={windDown && <IconButton icon="pencil" label="Edit wind-down" onPress={openSetup} />}
     >
+      <UnsavedChangesBanner />
       {windDown === null && (
         <EmptyState
           dayPhase="night"

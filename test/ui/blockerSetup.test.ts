@@ -93,7 +93,7 @@ describe('minutes per check-in', () => {
   it.each(['4', '61', '', '7.5'])('refuses %j and keeps the saved value', async (text) => {
     const { store } = await saveMinutes(text);
 
-    expect(screen.getByText('Enter a whole number from 5 to 60.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose 5 to 60 minutes.')).toBeOnTheScreen();
     expect(store.getState().blockConfig.minutesPerCheckIn).toBe(15);
   });
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeViews } from './fakeViews';
 import { pressControl, renderAppOn, runAndFlush } from './renderApp';
@@ -116,4 +117,15 @@ describe('switching missions', () => {
 
     expect(screen.getByText('Show a glass of water')).toBeOnTheScreen();
   });
+});
+
+it('queues each rep count for VoiceOver', async () => {
+  const { performReps } = await renderRingingAlarm();
+  const announceSpy = jest
+    .spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions')
+    .mockClear();
+
+  await performReps('squat', 1);
+
+  expect(announceSpy).toHaveBeenCalledWith('1', { queue: true });
 });

@@ -4,7 +4,7 @@ import { buildAlarm } from '~test/builders/alarmBuilders';
 import { createFakeServices } from '~test/fakes/fakeServices';
 
 import { fakeViews } from './fakeViews';
-import { pressControl, renderApp, renderAppOn, runAndFlush } from './renderApp';
+import { openTab, pressControl, renderApp, renderAppOn, runAndFlush } from './renderApp';
 import { renderRingingAlarm } from './renderRingingAlarm';
 
 describe('a rendering error', () => {
@@ -38,12 +38,13 @@ describe('a rendering error', () => {
   });
 });
 
-it('shows a failed write on Home', async () => {
+it.each(['Home', 'Alarms', 'Blocker', 'Wind-down'])('shows a failed write on %s', async (tab) => {
   const { services } = await renderApp();
   services.storage.isWritable = false;
   await pressControl('Add alarm');
 
   await pressControl('Save');
+  await openTab(tab);
 
   expect(screen.getByText('Changes not saved')).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 
 import { openTab, pressControl, renderApp } from './renderApp';
 
-
 function renderWithoutPermissions(data = {}) {
   return renderApp({
     now: '2027-01-11T22:15:00',

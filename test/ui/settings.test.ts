@@ -2,11 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildBlockConfig } from '~test/builders/blockerBuilders';
-
-import { pressControl, renderApp, renderAppOn } from './renderApp';
-
 import { buildWindDown } from '~test/builders/windDownBuilders';
 
+import { pressControl, renderApp, renderAppOn } from './renderApp';
 
 async function renderSettings(options = {}) {
   const app = await renderApp(options);

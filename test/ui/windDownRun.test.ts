@@ -93,7 +93,7 @@ describe('steps', () => {
 
     await jumpClockTo('2027-01-12T08:00:00');
 
-    expect(screen.getByText('This run has ended')).toBeOnTheScreen();
+    expect(screen.getByText('This wind-down has ended')).toBeOnTheScreen();
   });
 });
 

@@ -46,60 +46,67 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
 
   return (
     <SwipeToDelete label={`Delete ${row.time} alarm`} onDelete={requestDeletion}>
-      <Card style={styles.card}>
-        <PressableScale
-          aria-label={`${row.label}, ${row.time}, ${row.weekdays}, ${row.mission}`}
-          accessibilityHint="Edits the alarm"
-          accessibilityActions={ROW_ACTIONS}
-          onAccessibilityAction={requestDeletion}
-          onPress={onEdit}
-          style={styles.content}
-        >
-          <View style={styles.heading}>
-            <AppText variant="secondary" color="textMuted">
-              {row.label}
-            </AppText>
-            <ClockTime
-              parts={row.timeParts}
-              variant="displaySmall"
-              color={willRing ? 'text' : 'textMuted'}
+      {(isSwiped) => (
+        <Card style={styles.card}>
+          <PressableScale
+            aria-label={`${row.label}, ${row.time}, ${row.weekdays}, ${row.mission}`}
+            accessibilityHint="Edits the alarm"
+            accessibilityActions={ROW_ACTIONS}
+            onAccessibilityAction={requestDeletion}
+            disabled={isSwiped}
+            onPress={onEdit}
+            style={styles.content}
+          >
+            <View style={styles.heading}>
+              <AppText variant="secondary" color="textMuted">
+                {row.label}
+              </AppText>
+              <ClockTime
+                parts={row.timeParts}
+                variant="displaySmall"
+                color={willRing ? 'text' : 'textMuted'}
+              />
+            </View>
+            <View style={styles.details}>
+              <Badge
+                label={row.mission}
+                tone={tone}
+                glyph={
+                  <MissionGlyph
+                    missionType={alarm.missionType}
+                    size={16}
+                    color={tones[tone].text}
+                  />
+                }
+              />
+              <AppText variant="secondary" color="textMuted">
+                {row.weekdays}
+              </AppText>
+            </View>
+          </PressableScale>
+          <View style={styles.toggle}>
+            <Toggle
+              label={`${row.time} alarm`}
+              isOn={alarm.enabled}
+              onChange={(isOn) => setAlarmEnabled(context, alarm.id, isOn)}
             />
           </View>
-          <View style={styles.details}>
-            <Badge
-              label={row.mission}
-              tone={tone}
-              glyph={
-                <MissionGlyph missionType={alarm.missionType} size={16} color={tones[tone].text} />
-              }
-            />
-            <AppText variant="secondary" color="textMuted">
-              {row.weekdays}
-            </AppText>
-          </View>
-        </PressableScale>
-        <View style={styles.toggle}>
-          <Toggle
-            label={`${row.time} alarm`}
-            isOn={alarm.enabled}
-            onChange={(isOn) => setAlarmEnabled(context, alarm.id, isOn)}
-          />
-        </View>
-        {issue !== null && (
-          <View style={styles.refusal}>
-            <Icon name="warning" size={16} color="morning" />
-            <AppText variant="footnote" style={styles.refusalText}>
-              {row.refusal}
-            </AppText>
-            <TextButton
-              label={issue.actionLabel}
-              variant="footnoteStrong"
-              color="morning"
-              onPress={() => resolveAlarmIssue(context, issue)}
-            />
-          </View>
-        )}
-      </Card>
+          {issue !== null && (
+            <View style={styles.refusal}>
+              <Icon name="warning" size={16} color="morning" />
+              <AppText variant="footnote" style={styles.refusalText}>
+                {row.refusal}
+              </AppText>
+              <TextButton
+                label={issue.actionLabel}
+                variant="footnoteStrong"
+                color="morning"
+                onPress={() => resolveAlarmIssue(context, issue)}
+              />
+            </View>
+          )}
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -4,8 +4,9 @@ import { AppText } from '~/components/AppText';
 import { Button } from '~/components/Button';
 import { HorizonLayout } from '~/components/HorizonLayout';
 import { ResultHeadline } from '~/components/ResultHeadline';
+import { toWholeMinutes } from '~/domain/time';
 
-import { formatCreditOutcome, toWholeMinutes } from './earnPresentation';
+import { formatCreditOutcome } from './earnPresentation';
 import { useBlockStatus } from './useBlockStatus';
 
 interface CheckInCreditProps {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '~/components/Button';
+import { ClosableScreen } from '~/components/ClosableScreen';
 import { EmptyState } from '~/components/EmptyState';
 import { SectionLabel } from '~/components/SectionLabel';
 import { CHECK_IN_REP_TARGET } from '~/domain/earnLedger';
@@ -11,7 +12,6 @@ import { formatMission } from '~/features/mission/missionPresentation';
 import { useAppStore } from '~/hooks/useAppStore';
 
 import { selectBalanceSeconds, selectCreditSeconds } from './blockerSelectors';
-import { ClosableScreen } from './ClosableScreen';
 import { presentCheckInOffer } from './earnPresentation';
 
 interface CheckInPickerProps {

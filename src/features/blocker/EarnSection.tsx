@@ -6,7 +6,7 @@ import { AppText } from '~/components/AppText';
 import { Banner } from '~/components/Banner';
 import { Button } from '~/components/Button';
 import { ListGroup } from '~/components/ListGroup';
-import { toLocalDate } from '~/domain/time';
+import { toLocalDate, toWholeMinutes } from '~/domain/time';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { RootNavigation } from '~/navigation/routeTypes';
 import { spacing } from '~/theme/tokens';
@@ -15,7 +15,7 @@ import { selectCreditSeconds } from './blockerSelectors';
 import { BlockStatusCard } from './BlockStatusCard';
 import { CheckInMinutesRow } from './CheckInMinutesRow';
 import { ChooseAppsRow } from './ChooseAppsRow';
-import { formatTodayTotals, isCountingByWallClock, toWholeMinutes } from './earnPresentation';
+import { formatTodayTotals, isCountingByWallClock } from './earnPresentation';
 import type { SectionProps } from './sectionProps';
 
 export function EarnSection({ status, onChooseApps }: SectionProps): ReactElement {

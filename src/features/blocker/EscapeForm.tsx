@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Banner } from '~/components/Banner';
 import { Button } from '~/components/Button';
+import { ClosableScreen } from '~/components/ClosableScreen';
 import { TextField } from '~/components/TextField';
 import {
   ESCAPE_HOLD_SECONDS,
@@ -15,7 +16,6 @@ import { useAppContext } from '~/hooks/useAppContext';
 import { useKeepAwake } from '~/hooks/useKeepAwake';
 import { spacing } from '~/theme/tokens';
 
-import { ClosableScreen } from './ClosableScreen';
 import { getReasonError } from './escapePresentation';
 import { HoldButton } from './HoldButton';
 import { type EscapeResult, openEscapeHatch } from './openEscapeHatch';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '~/components/Banner';
 import { Button } from '~/components/Button';
+import { ClosableScreen } from '~/components/ClosableScreen';
 import { ListGroup } from '~/components/ListGroup';
 import { ListRow } from '~/components/ListRow';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
@@ -13,7 +14,6 @@ import {
   getStatusEscapeUse,
   presentStatusBadge,
 } from './blockStatusPresentation';
-import { ClosableScreen } from './ClosableScreen';
 
 interface EscapeNoticeProps {
   title: string;

@@ -8,6 +8,7 @@ import {
   formatClockTime,
   formatMinutesAndSeconds,
   formatTimeUntil,
+  shortenDuration,
   formatUpcomingDay,
 } from '~/domain/timeFormat';
 import type { UsageSession } from '~/domain/usageSession';
@@ -71,12 +72,8 @@ export function formatStatusTime(date: Date, { uses24HourClock }: BlockStatus): 
   return formatClockTime(toTimeOfDay(date), uses24HourClock);
 }
 
-/** Shortens "7 h 5 min" to "7 h 05", which fits the ring. */
 function formatRingDuration(target: Date, now: Date): string {
-  return formatTimeUntil(target, now).replace(
-    /h (\d+) min$/,
-    (_, minutes: string) => `h ${minutes.padStart(2, '0')}`,
-  );
+  return shortenDuration(formatTimeUntil(target, now));
 }
 
 function presentBalanceRing({

@@ -1,6 +1,6 @@
 import { type LedgerEntry, MAX_BALANCE_MINUTES, sumLedgerByDate } from '~/domain/earnLedger';
 import { formatCount } from '~/domain/text';
-import { type LocalDate, SECONDS_PER_MINUTE } from '~/domain/time';
+import { type LocalDate, toWholeMinutes } from '~/domain/time';
 import { formatMinutesAndSeconds } from '~/domain/timeFormat';
 import { isWallClockSession } from '~/domain/usageSession';
 
@@ -13,10 +13,6 @@ const CREDIT_OUTCOMES: Record<Enforcement | 'wallClock', string> = {
   permissionMissing: 'It won’t run down until you allow Screen Time.',
   failed: 'It’s saved, but iOS hasn’t applied it yet. Daymark tries again each time you open it.',
 };
-
-export function toWholeMinutes(seconds: number): number {
-  return Math.ceil(seconds / SECONDS_PER_MINUTE);
-}
 
 export function formatTodayTotals(entries: readonly LedgerEntry[], today: LocalDate): string {
   const totals = sumLedgerByDate(entries.filter(({ at }) => at.startsWith(today))).get(today);

@@ -8,6 +8,8 @@ import { useAppContext } from '~/hooks/useAppContext';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { ReconcileStep } from '~/state/appStore';
 
+import { UnsavedChangesBanner } from './UnsavedChangesBanner';
+
 const STEP_FAILURES: { step: ReconcileStep; title: string }[] = [
   { step: 'alarms', title: 'Couldn’t check your alarms' },
   { step: 'blocker', title: 'Couldn’t update the blocker' },
@@ -19,7 +21,6 @@ const STEP_FAILURES: { step: ReconcileStep; title: string }[] = [
 export function FailureBanners(): ReactElement {
   const context = useAppContext();
   const alarms = useAppStore((state) => state.alarms);
-  const hasUnsavedChanges = useAppStore((state) => state.hasUnsavedChanges);
   const stepErrors = useAppStore((state) => state.stepErrors);
   const unreportedCount = useAppStore(
     (state) => state.quarantine.length - state.reportedQuarantineCount,
@@ -32,14 +33,7 @@ export function FailureBanners(): ReactElement {
 
   return (
     <>
-      {hasUnsavedChanges && (
-        <Banner
-          tone="error"
-          title="Changes not saved"
-          message="Your iPhone may be out of space. Free some up before you close Daymark, or your latest changes will be lost."
-          action={retryAction}
-        />
-      )}
+      <UnsavedChangesBanner />
       {unreportedCount > 0 && (
         <Banner
           title={`${formatCount(unreportedCount, 'saved item')} couldn’t be read`}

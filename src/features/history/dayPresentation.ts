@@ -6,10 +6,9 @@ import { parseISO } from 'date-fns/parseISO';
 import type { EscapeUse } from '~/domain/escapeUse';
 import type { HistoryDay } from '~/domain/history';
 import { formatCount } from '~/domain/text';
-import { type DateTime, getRecordedTime, type LocalDate } from '~/domain/time';
+import { type DateTime, getRecordedTime, type LocalDate, toWholeMinutes } from '~/domain/time';
 import { formatClockTime } from '~/domain/timeFormat';
 import type { WakeEvent } from '~/domain/wakeEvent';
-import { toWholeMinutes } from '~/features/blocker/earnPresentation';
 import { formatMission } from '~/features/mission/missionPresentation';
 import { formatCompletion } from '~/features/wake/wakePresentation';
 

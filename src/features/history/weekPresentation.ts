@@ -1,11 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { HistoryDay } from '~/domain/history';
-import type { LocalDate } from '~/domain/time';
-import { formatDuration } from '~/domain/timeFormat';
+import { type LocalDate, toWholeMinutes } from '~/domain/time';
+import { formatDuration, shortenDuration } from '~/domain/timeFormat';
 import { getWeekdayInitial } from '~/domain/weekdays';
 import type { EventCounts, WeekSummary } from '~/domain/weekSummary';
-import { toWholeMinutes } from '~/features/blocker/earnPresentation';
 
 import { type DayPresentation, presentDay } from './dayPresentation';
 
@@ -60,7 +59,10 @@ export function presentWeek(
       { label: 'Nights', value: formatEventCounts(nightCounts) },
       {
         label: 'Spent',
-        value: spentSeconds === null ? null : formatDuration(toWholeMinutes(spentSeconds)),
+        value:
+          spentSeconds === null
+            ? null
+            : shortenDuration(formatDuration(toWholeMinutes(spentSeconds))),
       },
     ],
     columns,

@@ -1,69 +1,46 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '~/components/AppText';
-import { Button } from '~/components/Button';
-import { Icon } from '~/components/Icon';
-import { enablePermissions } from '~/features/permissions/requestPermissions';
-import { useAppContext } from '~/hooks/useAppContext';
-import { radii, spacing } from '~/theme/tokens';
-import { createThemedStyles } from '~/theme/useTheme';
-
-import type { CameraFailure } from './useMissionCamera';
+import { SymbolArtwork } from '~/components/SymbolArtwork';
+import {
+  CameraRecoveryButton,
+  type CameraRecoveryProps,
+} from '~/features/permissions/CameraRecoveryButton';
+import type { CameraFailure } from '~/hooks/useCamera';
+import { spacing } from '~/theme/tokens';
 
 const PERMISSION_MESSAGE =
   'The mission starts as soon as the camera can see it. Nothing is recorded or saved.';
 
-const FAILURE_TEXT: Record<CameraFailure, { title: string; message: string; action: string }> = {
-  undetermined: {
-    title: 'Turn on the camera',
-    message: PERMISSION_MESSAGE,
-    action: 'Allow camera',
-  },
-  denied: {
-    title: 'Enable camera in Settings',
-    message: PERMISSION_MESSAGE,
-    action: 'Open Settings',
-  },
+const FAILURE_TEXT: Record<CameraFailure, { title: string; message: string }> = {
+  undetermined: { title: 'Turn on the camera', message: PERMISSION_MESSAGE },
+  denied: { title: 'Enable camera in Settings', message: PERMISSION_MESSAGE },
   failed: {
     title: 'The camera didn’t start',
     message: 'Another app may be using it. End any video call, then try again.',
-    action: 'Try again',
   },
 };
 
-interface CameraFailureViewProps {
-  failure: CameraFailure;
-  onRestart: () => void;
-}
-
-export function CameraFailureView({ failure, onRestart }: CameraFailureViewProps): ReactElement {
-  const styles = useStyles();
-  const context = useAppContext();
-  const { title, message, action } = FAILURE_TEXT[failure];
+export function CameraFailureView({ failure, onRestart }: CameraRecoveryProps): ReactElement {
+  const { title, message } = FAILURE_TEXT[failure];
   return (
     <>
       <View style={styles.content}>
-        <View style={styles.symbol}>
-          <Icon name="videocam-off-outline" size={64} color="morning" />
-        </View>
-        <AppText variant="heading" role="heading" isCentered>
+        <SymbolArtwork icon="videocam-off-outline" tone="morning" />
+        <AppText variant="heading" role="heading" isCentered style={styles.title}>
           {title}
         </AppText>
-        <AppText color="textMuted" isCentered>
+        <AppText color="textMuted" isCentered style={styles.message}>
           {message}
         </AppText>
       </View>
-      <Button
-        label={action}
-        variant="primaryOnSky"
-        onPress={failure === 'failed' ? onRestart : () => enablePermissions(context, ['camera'])}
-      />
+      <CameraRecoveryButton failure={failure} onRestart={onRestart} />
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -71,10 +48,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xl,
   },
-  symbol: {
-    padding: 40,
-    marginBottom: spacing.lg,
-    borderRadius: radii.capsule,
-    backgroundColor: colors.morningMuted,
-  },
-}));
+  title: { marginTop: spacing.lg },
+  message: { paddingHorizontal: spacing.xs },
+});

@@ -6,6 +6,7 @@ import { Badge } from '~/components/Badge';
 import type { Exercise } from '~/domain/mission';
 import type { MissionHint } from '~/domain/missionHint';
 import { useAppStore } from '~/hooks/useAppStore';
+import { useCamera } from '~/hooks/useCamera';
 import { useServices } from '~/hooks/useServices';
 
 import { CoachCard } from './CoachCard';
@@ -20,17 +21,11 @@ import { HintText } from './HintText';
 import { MissionLayout } from './MissionLayout';
 import { getHintText, MISSION_NAMES } from './missionPresentation';
 import type { SharedMissionProps } from './missionProps';
+import { SkeletonOverlay } from './SkeletonOverlay';
 import { useHasStalled } from './useHasStalled';
-import { useMissionCamera } from './useMissionCamera';
 
-/** Hints about placing the phone or the body, which the coaching figure illustrates. */
-const COACHED_HINTS: MissionHint[] = [
-  'personAbsent',
-  'bodyNotVisible',
-  'wrongPosture',
-  'startHandheld',
-  'tooGentle',
-];
+/** The coaching figure covers the preview, so it is hidden while the person frames their body. */
+const COACHED_HINTS: MissionHint[] = ['personAbsent', 'wrongPosture', 'startHandheld', 'tooGentle'];
 
 interface ExerciseMissionProps extends SharedMissionProps {
   exercise: Exercise;
@@ -50,7 +45,7 @@ export function ExerciseMission({
   ...sharedProps
 }: ExerciseMissionProps): ReactElement {
   const services = useServices();
-  const camera = useMissionCamera();
+  const camera = useCamera();
   const motionPermission = useAppStore(({ permissions }) => permissions?.motion);
   const [session] = useState(() =>
     createExerciseSession(services, exercise, repTarget, initialRepsDone),
@@ -58,6 +53,7 @@ export function ExerciseMission({
   const { isHold, repsDone, heldSeconds, hint } = useStore(session.store);
   const isCameraRunning = camera.handle !== null;
   const isMotionPermitted = motionPermission !== 'denied' && motionPermission !== 'unavailable';
+  const isCoachVisible = !isHold && COACHED_HINTS.includes(hint);
   const hasStalled = useHasStalled(isCameraRunning, repsDone + heldSeconds);
 
   const handleStateChange = useEffectEvent((state: ExerciseState, previous: ExerciseState) => {
@@ -86,6 +82,7 @@ export function ExerciseMission({
       {...sharedProps}
       camera={camera}
       cameraSettings={{ facing: 'front', isTorchOn: false, isPoseTrackingEnabled: true }}
+      cameraOverlay={!isCoachVisible && <SkeletonOverlay />}
       canSwitch={hasStalled}
       headerAccessory={
         hint === 'personAbsent' ? (
@@ -100,9 +97,7 @@ export function ExerciseMission({
       ) : (
         <CounterRing count={repsDone} target={repTarget} unit={MISSION_NAMES[exercise]} />
       )}
-      <View style={styles.coachArea}>
-        {!isHold && COACHED_HINTS.includes(hint) && <CoachCard exercise={exercise} />}
-      </View>
+      <View style={styles.coachArea}>{isCoachVisible && <CoachCard exercise={exercise} />}</View>
       <HintText
         text={getHintText(exercise, hint)}
         detail={isHold ? 'Motion is off, so reps can’t be counted.' : undefined}

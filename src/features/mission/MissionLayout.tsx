@@ -6,6 +6,7 @@ import { Button } from '~/components/Button';
 import { FullScreenLayout } from '~/components/FullScreenLayout';
 import { Icon } from '~/components/Icon';
 import { IconButton } from '~/components/IconButton';
+import type { CameraState } from '~/hooks/useCamera';
 import { useDeviceViews } from '~/hooks/useDeviceViews';
 import type { CameraPreviewProps } from '~/services/deviceViews';
 import { sizes, spacing } from '~/theme/tokens';
@@ -13,12 +14,11 @@ import { sizes, spacing } from '~/theme/tokens';
 import { CameraFailureView } from './CameraFailureView';
 import { CameraScrim } from './CameraScrim';
 import type { SharedMissionProps } from './missionProps';
-import { SkeletonOverlay } from './SkeletonOverlay';
-import type { MissionCamera } from './useMissionCamera';
 
 interface MissionLayoutProps extends SharedMissionProps {
-  camera: MissionCamera;
+  camera: CameraState;
   cameraSettings: Omit<CameraPreviewProps, 'onReady' | 'onError'>;
+  cameraOverlay?: ReactNode;
   headerAccessory?: ReactNode;
   canSwitch: boolean;
   children: ReactNode;
@@ -31,6 +31,7 @@ export function MissionLayout({
   onRequestSwitch,
   camera,
   cameraSettings,
+  cameraOverlay,
   headerAccessory,
   canSwitch,
   children,
@@ -44,7 +45,7 @@ export function MissionLayout({
         onError={camera.handleError}
       />
       <CameraScrim />
-      {cameraSettings.isPoseTrackingEnabled && <SkeletonOverlay />}
+      {cameraOverlay}
     </>
   );
 

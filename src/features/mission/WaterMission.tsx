@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '~/components/IconButton';
+import { TorchButton } from '~/components/TorchButton';
+import { useCamera } from '~/hooks/useCamera';
 import { useServices } from '~/hooks/useServices';
-import { sizes, spacing } from '~/theme/tokens';
+import { spacing } from '~/theme/tokens';
 
 import { FramingGuide } from './FramingGuide';
 import { HintText } from './HintText';
@@ -11,7 +12,6 @@ import { MissionLayout } from './MissionLayout';
 import type { SharedMissionProps } from './missionProps';
 import { ShutterButton } from './ShutterButton';
 import { useHasStalled } from './useHasStalled';
-import { useMissionCamera } from './useMissionCamera';
 import { verifyWaterPhoto } from './verifyWaterPhoto';
 
 const REJECTIONS_BEFORE_SWITCH = 3;
@@ -31,7 +31,7 @@ interface WaterMissionProps extends SharedMissionProps {
 
 export function WaterMission({ onComplete, ...sharedProps }: WaterMissionProps): ReactElement {
   const { glassDetector, haptics } = useServices();
-  const camera = useMissionCamera();
+  const camera = useCamera();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isVerifying, setIsVerifying] = useState(false);
   const [rejectionCount, setRejectionCount] = useState(0);
@@ -72,14 +72,7 @@ export function WaterMission({ onComplete, ...sharedProps }: WaterMissionProps):
           onPress={() => setIsVerifying(true)}
         />
         <View style={styles.torch}>
-          <IconButton
-            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-            size={sizes.control}
-            color={isTorchOn ? 'onSkyInverse' : 'onSky'}
-            fill={isTorchOn ? 'sunlight' : 'onSkyFill'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
+          <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
         </View>
       </View>
     </MissionLayout>

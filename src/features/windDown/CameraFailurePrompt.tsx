@@ -1,22 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '~/components/Button';
-import type { CameraFailure } from '~/features/mission/useMissionCamera';
-import { enablePermissions } from '~/features/permissions/requestPermissions';
-import { useAppContext } from '~/hooks/useAppContext';
+import { SymbolArtwork } from '~/components/SymbolArtwork';
+import {
+  CameraRecoveryButton,
+  type CameraRecoveryProps,
+} from '~/features/permissions/CameraRecoveryButton';
 
 import { NightPrompt } from './NightPrompt';
-import { SymbolArtwork } from './SymbolArtwork';
 
-const ACTION_LABELS: Record<CameraFailure, string> = {
-  undetermined: 'Allow camera',
-  denied: 'Open Settings',
-  failed: 'Try again',
+const PROMPTS = {
+  failed: { title: 'The camera didn’t start', message: 'Another app may be using it.' },
+  permissionMissing: {
+    title: 'Camera access is off',
+    message: 'Daymark needs it to read your code. No picture is saved.',
+  },
 };
 
-interface CameraFailurePromptProps {
-  failure: CameraFailure;
-  onRestart: () => void;
+interface CameraFailurePromptProps extends CameraRecoveryProps {
   /** Further actions. */
   children?: ReactNode;
 }
@@ -26,24 +26,11 @@ export function CameraFailurePrompt({
   onRestart,
   children,
 }: CameraFailurePromptProps): ReactElement {
-  const context = useAppContext();
-  const needsPermission = failure !== 'failed';
   return (
     <NightPrompt
-      artwork={<SymbolArtwork icon="videocam-off-outline" />}
-      title={needsPermission ? 'Camera access is off' : 'The camera didn’t start'}
-      message={
-        needsPermission
-          ? 'Daymark needs it to read your code. No picture is saved.'
-          : 'Another app may be using it.'
-      }
-      fixAction={
-        <Button
-          label={ACTION_LABELS[failure]}
-          variant="primaryOnSky"
-          onPress={needsPermission ? () => enablePermissions(context, ['camera']) : onRestart}
-        />
-      }
+      artwork={<SymbolArtwork icon="videocam-off-outline" tone="night" />}
+      {...(failure === 'failed' ? PROMPTS.failed : PROMPTS.permissionMissing)}
+      fixAction={<CameraRecoveryButton failure={failure} onRestart={onRestart} />}
     >
       {children}
     </NightPrompt>

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { MS_PER_MINUTE } from '~/domain/time';
+import { useHasElapsed } from '~/hooks/useHasElapsed';
 import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
 import { useServices } from '~/hooks/useServices';
 
 import { ChargerArtwork } from './ChargerArtwork';
 import { NightPrompt } from './NightPrompt';
 import type { ProofProps } from './proofProps';
-import { useHasElapsed } from './useHasElapsed';
 
 /** iOS may not report a charger while it holds the battery at a charge limit. */
 const CHARGER_TIMEOUT_MS = MS_PER_MINUTE;

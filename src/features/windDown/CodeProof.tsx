@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '~/components/Button';
 import { isMatchingCode } from '~/domain/codePayload';
-import { useMissionCamera } from '~/features/mission/useMissionCamera';
+import { useCamera } from '~/hooks/useCamera';
 import { useServices } from '~/hooks/useServices';
 
 import { CameraFailurePrompt } from './CameraFailurePrompt';
@@ -32,7 +32,7 @@ export function CodeProof({
   onComplete,
 }: CodeProofProps): ReactElement {
   const { haptics } = useServices();
-  const camera = useMissionCamera();
+  const camera = useCamera();
   const [rejectedPayloads, setRejectedPayloads] = useState<string[]>([]);
   const [showsAlternatives, setShowsAlternatives] = useState(isFallback);
 

@@ -1,16 +1,22 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import {
+  SafeAreaInsetsContext,
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { createCodeReadCounter } from '~/domain/codePayload';
-import { useMissionCamera } from '~/features/mission/useMissionCamera';
 import { requestPermissions } from '~/features/permissions/requestPermissions';
 import { useAppContext } from '~/hooks/useAppContext';
+import { useCamera } from '~/hooks/useCamera';
+import { useHasElapsed } from '~/hooks/useHasElapsed';
+import { skies } from '~/theme/skies';
 
 import { CameraFailurePrompt } from './CameraFailurePrompt';
 import { CodeViewfinder } from './CodeViewfinder';
 import { NightLayout } from './NightLayout';
 import { NightPrompt } from './NightPrompt';
-import { useHasElapsed } from './useHasElapsed';
 
 const READ_TIMEOUT_MS = 8000;
 
@@ -33,7 +39,8 @@ interface CodeRegistrationProps {
 /** Covers its parent with a scanner, and prompts for the camera if it was never requested. */
 export function CodeRegistration({ onRegister, onCancel }: CodeRegistrationProps): ReactElement {
   const context = useAppContext();
-  const camera = useMissionCamera();
+  const insets = useSafeAreaInsets();
+  const camera = useCamera();
   const [countRead] = useState(createCodeReadCounter);
   const hasTimedOut = useHasElapsed(READ_TIMEOUT_MS);
   useEffect(() => void requestPermissions(context, ['camera']), [context]);
@@ -46,21 +53,28 @@ export function CodeRegistration({ onRegister, onCancel }: CodeRegistrationProps
   }
 
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <NightLayout onClose={onCancel}>
-        {camera.failure === null ? (
-          <NightPrompt
-            artwork={
-              camera.isEnabled && (
-                <CodeViewfinder onScan={handleScan} onError={camera.handleError} />
-              )
-            }
-            {...(hasTimedOut ? PROMPTS.timedOut : PROMPTS.initial)}
-          />
-        ) : (
-          <CameraFailurePrompt failure={camera.failure} onRestart={camera.restartCamera} />
-        )}
-      </NightLayout>
-    </View>
+    // SafeAreaView measures the enclosing sheet, whose top inset differs from the window's.
+    <SafeAreaView edges={['top']} style={styles.overlay}>
+      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+        <NightLayout onClose={onCancel}>
+          {camera.failure === null ? (
+            <NightPrompt
+              artwork={
+                camera.isEnabled && (
+                  <CodeViewfinder onScan={handleScan} onError={camera.handleError} />
+                )
+              }
+              {...(hasTimedOut ? PROMPTS.timedOut : PROMPTS.initial)}
+            />
+          ) : (
+            <CameraFailurePrompt failure={camera.failure} onRestart={camera.restartCamera} />
+          )}
+        </NightLayout>
+      </SafeAreaInsetsContext>
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, backgroundColor: skies.night.gradient[0] },
+});

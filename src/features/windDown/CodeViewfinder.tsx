@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { IconButton } from '~/components/IconButton';
+import { TorchButton } from '~/components/TorchButton';
 import { useDeviceViews } from '~/hooks/useDeviceViews';
 import type { CodeScannerProps } from '~/services/deviceViews';
 import { sizes } from '~/theme/tokens';
@@ -32,13 +32,7 @@ export function CodeViewfinder(scannerProps: Omit<CodeScannerProps, 'isTorchOn'>
           />
         </Svg>
       </View>
-      <IconButton
-        icon="flashlight"
-        label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-        color={isTorchOn ? 'onSkyInverse' : 'night'}
-        fill={isTorchOn ? 'sunlight' : 'nightMuted'}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
+      <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
     </View>
   );
 }
@@ -48,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
   preview: {
     width: SIZE,
     height: SIZE,
-    marginBottom: -sizes.touchTarget / 2,
+    marginBottom: -sizes.control / 2,
     borderRadius: 40,
     overflow: 'hidden',
     backgroundColor: colors.background,

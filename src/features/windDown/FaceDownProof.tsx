@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { AppText } from '~/components/AppText';
 import { Button } from '~/components/Button';
+import { SymbolArtwork } from '~/components/SymbolArtwork';
 import { FACE_DOWN_SECONDS } from '~/domain/faceDownDetector';
 import { formatCount } from '~/domain/text';
 import { useAppStore } from '~/hooks/useAppStore';
@@ -17,7 +18,6 @@ import {
   INITIAL_FACE_DOWN_STATE,
   startFaceDownCountdown,
 } from './startFaceDownCountdown';
-import { SymbolArtwork } from './SymbolArtwork';
 
 const PROMPTS: Record<FaceDownState['phase'] | 'denied', PromptText> = {
   waiting: {
@@ -60,7 +60,7 @@ export function FaceDownProof({ alternatives, isFallback, onComplete }: ProofPro
   if (!canReadSensor || phase === 'sensorMissing') {
     return (
       <NightPrompt
-        artwork={<SymbolArtwork icon="pulse" />}
+        artwork={<SymbolArtwork icon="pulse" tone="night" />}
         {...PROMPTS[isDenied ? 'denied' : 'sensorMissing']}
         fixAction={
           isDenied && (

@@ -2,13 +2,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { MS_PER_MINUTE } from '~/domain/time';
 import { listAlternativeProofs, type WindDown } from '~/domain/windDown';
+import { useHasElapsed } from '~/hooks/useHasElapsed';
 import { useServices } from '~/hooks/useServices';
 
 import { ChargerProof } from './ChargerProof';
 import { CodeProof } from './CodeProof';
 import { FaceDownProof } from './FaceDownProof';
 import { ProofAlternatives } from './ProofAlternatives';
-import { useHasElapsed } from './useHasElapsed';
 
 /** An unattended proof must not drain the battery that the morning alarm needs. */
 const KEEP_AWAKE_TIMEOUT_MS = 10 * MS_PER_MINUTE;

@@ -10,7 +10,7 @@ import {
 
 const DEFAULT_STEP_MINUTES = 5;
 
-const DEFAULT_SETTINGS: WindDownSettings = {
+export const DEFAULT_WIND_DOWN_SETTINGS: WindDownSettings = {
   startTime: '22:30',
   steps: [
     { text: 'Dim the lights', minutes: 2 },
@@ -49,10 +49,11 @@ function toStepDraft({ text, minutes }: WindDownStep, id: number): StepDraft {
   return { id, text, minutesText: String(minutes) };
 }
 
-export const DEFAULT_STEP_DRAFTS = DEFAULT_SETTINGS.steps.map(toStepDraft);
+export const DEFAULT_STEP_DRAFTS = DEFAULT_WIND_DOWN_SETTINGS.steps.map(toStepDraft);
 
 export function createWindDownDraft(windDown: WindDownSettings | null): WindDownDraft {
-  const { startTime, steps, proofMethod, codePayload, enabled } = windDown ?? DEFAULT_SETTINGS;
+  const { startTime, steps, proofMethod, codePayload, enabled } =
+    windDown ?? DEFAULT_WIND_DOWN_SETTINGS;
   return { startTime, steps: steps.map(toStepDraft), proofMethod, codePayload, enabled };
 }
 

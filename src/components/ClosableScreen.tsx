@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '~/components/IconButton';
-import { ScreenFrame } from '~/components/ScreenFrame';
-import { ScreenHeader } from '~/components/ScreenHeader';
 import { columnStyle, spacing } from '~/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenHeader } from './ScreenHeader';
 
 interface ClosableScreenProps {
   title: string;

@@ -1,12 +1,13 @@
 import { useCallback, useState } from 'react';
 
-import { useAppStore } from '~/hooks/useAppStore';
-import { useIsScreenVisible } from '~/hooks/useIsScreenVisible';
 import type { CameraHandle } from '~/services/deviceViews';
+
+import { useAppStore } from './useAppStore';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 export type CameraFailure = 'undetermined' | 'denied' | 'failed';
 
-export interface MissionCamera {
+export interface CameraState {
   /** True while the preview should be mounted. */
   isEnabled: boolean;
   /** Set while the preview is running. */
@@ -17,7 +18,7 @@ export interface MissionCamera {
   restartCamera: () => void;
 }
 
-export function useMissionCamera(): MissionCamera {
+export function useCamera(): CameraState {
   const permission = useAppStore((state) => state.permissions?.camera);
   const isScreenVisible = useIsScreenVisible();
   const [handle, setHandle] = useState<CameraHandle | null>(null);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '~/hooks/useServices';
+import { useServices } from './useServices';
 
 /** True once the calling component has been mounted for `durationMs`. */
 export function useHasElapsed(durationMs: number): boolean {
