@@ -22,6 +22,7 @@ for (const name of SCENARIOS.keys()) {
     await expect(page.locator('body')).toHaveAttribute('data-scenario', 'ready');
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
