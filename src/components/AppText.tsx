@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorRole } from '~/theme/colors';
-import {
-  MAX_NUMERAL_SCALE,
-  MAX_TEXT_SCALE,
-  type TextVariant,
-  textVariants,
-} from '~/theme/typography';
+import { getMaxFontScale, type TextVariant, textVariants } from '~/theme/typography';
 import { useTheme } from '~/theme/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -29,7 +24,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={variant.startsWith('display') ? MAX_NUMERAL_SCALE : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         textVariants[variant],
         { color: colors[color] },

@@ -23,6 +23,7 @@ export function ResultHeadline({ title, value, unit }: ResultHeadlineProps): Rea
       </AppText>
       <AppText
         variant="displayLarge"
+        allowFontScaling={false}
         color="onSky"
         isCentered
         numberOfLines={1}

@@ -36,3 +36,10 @@ export const textVariants = {
   },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof textVariants;
+
+/** Titles and numerals are large already, so they scale less than body text. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return textVariants[variant].fontSize >= textVariants.title.fontSize
+    ? MAX_NUMERAL_SCALE
+    : MAX_TEXT_SCALE;
+}

@@ -14,6 +14,7 @@ import { Toggle } from '~/components/Toggle';
 import type { Alarm } from '~/domain/alarm';
 import { useAppContext } from '~/hooks/useAppContext';
 import { useAppStore } from '~/hooks/useAppStore';
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { tones } from '~/theme/colors';
 import { spacing } from '~/theme/tokens';
 import { createThemedStyles } from '~/theme/useTheme';
@@ -35,6 +36,7 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
   const styles = useStyles();
   const context = useAppContext();
   const localeSettings = useAppStore((state) => state.localeSettings);
+  const isLargeText = useIsLargeText();
   const row = presentAlarmRow(alarm, localeSettings);
   const issue = alarm.refusalReason === null ? null : getRefusalIssue(alarm.refusalReason, 1);
   const willRing = alarm.enabled && issue === null;
@@ -92,9 +94,12 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
             />
           </View>
           {issue !== null && (
-            <View style={styles.refusal}>
+            <View style={[styles.refusal, isLargeText && styles.stackedRefusal]}>
               <Icon name="warning" size={16} color="morning" />
-              <AppText variant="footnote" style={styles.refusalText}>
+              <AppText
+                variant="footnote"
+                style={[styles.refusalText, isLargeText && styles.fullWidthText]}
+              >
                 {row.refusal}
               </AppText>
               <TextButton
@@ -130,5 +135,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     backgroundColor: colors.morningMuted,
   },
+  stackedRefusal: { flexWrap: 'wrap', rowGap: 0 },
+  fullWidthText: { minWidth: '85%' },
   refusalText: { flex: 1, paddingVertical: spacing.xs },
 }));

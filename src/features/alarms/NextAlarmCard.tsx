@@ -10,6 +10,7 @@ import { MissionGlyph } from '~/components/MissionGlyph';
 import { PressableScale } from '~/components/PressableScale';
 import { Sky } from '~/components/Sky';
 import { useAppStore } from '~/hooks/useAppStore';
+import { useIsLargeText } from '~/hooks/useIsLargeText';
 import { useNow } from '~/hooks/useNow';
 import type { RootNavigation } from '~/navigation/routeTypes';
 import { radii, spacing } from '~/theme/tokens';
@@ -24,11 +25,12 @@ export function NextAlarmCard(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const alarms = useAppStore((state) => state.alarms);
   const localeSettings = useAppStore((state) => state.localeSettings);
+  const cardStyle = [styles.card, useIsLargeText() && styles.tallCard];
   const next = presentNextAlarm(alarms, useNow(), localeSettings);
 
   if (next === null) {
     return (
-      <View style={[styles.card, styles.emptyCard]}>
+      <View style={[cardStyle, styles.emptyCard]}>
         {MORNING_SKY}
         <View style={styles.emptyText}>
           <AppText variant="heading" color="onSky" role="heading">
@@ -54,7 +56,7 @@ export function NextAlarmCard(): ReactElement {
     <PressableScale
       aria-label={`Next alarm: ${next.day} at ${next.time}, ${next.mission}, ${next.status}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Alarms' })}
-      style={styles.card}
+      style={cardStyle}
     >
       {MORNING_SKY}
       <View>
@@ -89,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  // Keeps large text clear of the bright horizon.
+  tallCard: { minHeight: 320 },
   emptyCard: { alignItems: 'flex-start', paddingBottom: spacing.lg },
   emptyText: { alignSelf: 'stretch', gap: spacing.xxs },
   footer: {
