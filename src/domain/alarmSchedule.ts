@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Alarm } from './alarm';
 import { setTimeOfDay } from './time';
 
-export interface AlarmOccurrence {
+interface AlarmOccurrence {
   alarm: Alarm;
   fireAt: Date;
 }

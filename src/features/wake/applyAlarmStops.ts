@@ -3,7 +3,7 @@ import { startOfSecond } from 'date-fns/startOfSecond';
 
 import type { Alarm } from '~/domain/alarm';
 import { appendWakeEvents } from '~/domain/dueWakeEvents';
-import { getRecordedDate, getRecordedTime } from '~/domain/time';
+import { getRecordedTime } from '~/domain/time';
 import {
   createWakeEvent,
   isWakeEventExpired,
@@ -23,18 +23,10 @@ function listLoggedEvents(alarms: readonly Alarm[], stops: readonly AlarmStop[])
   return alarms.flatMap((alarm) =>
     stops
       .filter((stop) => stop.alarmId === alarm.id)
+      // A stop at another time belongs to the alarm as it was before an edit.
+      .filter((stop) => getRecordedTime(stop.scheduledAt) === alarm.time)
       .filter((stop) => Date.parse(stop.scheduledAt) > Date.parse(alarm.activeSince))
       .map((stop) => createWakeEvent(alarm, stop.scheduledAt)),
-  );
-}
-
-/** Ignores the event id, which an edit of the alarm's time changes while the stop can still be logged. */
-function hasWakeEvent(wakeEvents: readonly WakeEvent[], stop: AlarmStop): boolean {
-  return wakeEvents.some(
-    ({ alarmId, scheduledAt }) =>
-      alarmId === stop.alarmId &&
-      getRecordedDate(scheduledAt) === getRecordedDate(stop.scheduledAt) &&
-      getRecordedTime(scheduledAt) === getRecordedTime(stop.scheduledAt),
   );
 }
 
@@ -63,11 +55,10 @@ export function applyAlarmStops(
   const { alarms, wakeEvents, missionProgress } = store.getState();
   const now = services.clock.getNow();
 
-  const newStops = status.stops.filter((stop) => !hasWakeEvent(wakeEvents, stop));
-  const loggedEvents = listLoggedEvents(alarms, newStops);
+  const updatedEvents = appendWakeEvents(wakeEvents, listLoggedEvents(alarms, status.stops));
   store.setState({
-    wakeEvents: appendWakeEvents(wakeEvents, loggedEvents),
-    alarms: disableFiredAlarms(alarms, loggedEvents),
+    wakeEvents: updatedEvents,
+    alarms: disableFiredAlarms(alarms, updatedEvents.slice(wakeEvents.length)),
   });
   skipWakeEvents(
     store,

@@ -16,7 +16,10 @@ const EVENT_KINDS = {
   waitMinutes: [20, { minutes: fc.constantFrom(0.5, 1, 4, 6, 10, 30, 59, 60, 240, 600) }],
   waitForAlarm: [16, { lateMinutes: fc.constantFrom(-20, 0, 0, 0.5, 3, 25, 61) }],
   closeForDays: [1, { days: fc.integer({ min: 1, max: 45 }) }],
-  changeTimeZone: [2, { timeZone: fc.constantFrom(...TIME_ZONES) }],
+  changeTimeZone: [
+    4,
+    { flightHours: fc.constantFrom(0, 2, 12), timeZone: fc.constantFrom(...TIME_ZONES) },
+  ],
   changeClock: [4, { minutes: fc.constantFrom(-1440, -60, -30, -9, -5, 5, 45, 180, 4320) }],
   rebootPhone: [1],
 
@@ -31,9 +34,12 @@ const EVENT_KINDS = {
   pressStop: [10, { canScheduleRetry: fc.boolean() }],
   completeMission: [8],
   completeCheckIn: [4],
-  simulateUsage: [6, { minutes: fc.constantFrom(1, 2, 6, 20) }],
+  simulateUsage: [
+    6,
+    { minutes: fc.constantFrom(1, 6, 20, 70), isAppTerminated: fc.constantFrom(true, true, false) },
+  ],
   selectApps: [2, { selectionToken: fc.constantFrom('feed', 'clips', 'news', 'games', null) }],
-  configureEarn: [2, { minutesPerCheckIn: fc.constantFrom(5, 5, 15, 60) }],
+  configureEarn: [3, { minutesPerCheckIn: fc.constantFrom(5, 5, 15, 60) }],
   configureHardBlock: [
     2,
     { windowStart: time, windowEnd: fc.constantFrom('09:00', '21:00'), weekdays },

@@ -71,8 +71,10 @@ export const timeAppliers = {
     terminateApp(simulation);
     await advanceTime(simulation, days * DAY_MS);
   },
-  changeTimeZone: (simulation, { timeZone }) =>
-    changeLocalTime(simulation, () => setDeviceTimeZone(simulation.services, timeZone)),
+  async changeTimeZone(simulation, { flightHours, timeZone }) {
+    await advanceTime(simulation, flightHours * 60 * MINUTE_MS);
+    await changeLocalTime(simulation, () => setDeviceTimeZone(simulation.services, timeZone));
+  },
   async changeClock(simulation, { minutes }) {
     const { clock } = simulation.services;
     await changeLocalTime(simulation, () =>

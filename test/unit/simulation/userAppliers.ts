@@ -11,7 +11,7 @@ import { selectActiveWakeEvent } from '~/state/selectors';
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildWindDown } from '~test/builders/windDownBuilders';
 
-import { leaveApp, openApp } from './lifecycleAppliers';
+import { leaveApp, openApp, terminateApp } from './lifecycleAppliers';
 import { recordErase } from './model';
 import { findWindowDate, MINUTE_MS } from './recount';
 import { recordElapsedTime } from './timeAppliers';
@@ -39,9 +39,10 @@ function pressStop({ services, outcomes }, { canScheduleRetry }) {
   outcomes.add('alarm stopped');
 }
 
-async function simulateUsage(simulation, { minutes }) {
+async function simulateUsage(simulation, { minutes, isAppTerminated }) {
   const { services, model } = simulation;
   await leaveApp(simulation);
+  if (isAppTerminated) terminateApp(simulation);
   const { mode, selectionToken } = model.previousState.blockConfig;
   for (let minute = 0; minute < minutes && !services.blockEnforcer.isShieldActive(); minute += 1) {
     recordElapsedTime(simulation, MINUTE_MS);

@@ -1,6 +1,6 @@
-import { deleteAlarm } from '~/features/alarms/alarmActions';
+import { deleteAlarm, saveAlarm } from '~/features/alarms/alarmActions';
 import { buildAlarm } from '~test/builders/alarmBuilders';
-import { relaunchAt } from '~test/launchApp';
+import { advanceTo, relaunchAt } from '~test/launchApp';
 
 import { launchWithAlarms, listOutcomes } from './wakeTestUtils';
 
@@ -79,4 +79,18 @@ it('records a skip if the scheduler cannot be read', async () => {
   const relaunched = await relaunchAt(app, '2027-01-11T12:00:00');
 
   expect(listOutcomes(relaunched)).toEqual(['2027-01-11T07:00:00+01:00 skipped']);
+});
+
+it('creates the event of an edited alarm after its previous schedule rang', async () => {
+  const { app, services } = await launchWithAlarms([buildAlarm()]);
+  services.alarmScheduler.isFailing = true;
+  await saveAlarm(app, 'alarm-1', buildAlarm({ time: '09:00' }));
+  services.clock.jumpTo('2027-01-11T07:00:10');
+  services.alarmScheduler.pressStop();
+  services.alarmScheduler.isFailing = false;
+
+  const relaunched = await relaunchAt(app, '2027-01-11T08:30:00');
+  await advanceTo(relaunched, '2027-01-11T09:00:00');
+
+  expect(listOutcomes(relaunched)).toEqual(['2027-01-11T09:00:00+01:00 pending']);
 });
