@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { selectBalanceSeconds } from '~/features/blocker/blockerSelectors';
 import { selectStreak } from '~/state/selectors';
 
-import { findOpenEscape } from './model';
+import { canDeriveRings, findOpenEscape, hasRung } from './model';
 import {
   getEventKey,
   isShieldExpected,
@@ -62,14 +62,12 @@ function checkFinalOutcomes({ model }, state) {
 }
 
 function checkSkips({ services, model }, { wakeEvents }) {
-  const isRingUnknown =
-    model.hasLostWrites || model.timeChangeCount > 1 || services.alarmScheduler.isFailing;
-  if (isRingUnknown) return;
+  if (!canDeriveRings(model) || services.alarmScheduler.isFailing) return;
   const falseSkip = wakeEvents.find(
     (event, index) =>
       event.outcome === 'skipped' &&
       model.previousState.wakeEvents[index]?.outcome !== 'skipped' &&
-      !model.rungOccurrenceKeys.has(getEventKey(event)),
+      !hasRung(model, event),
   );
   assert.ok(!falseSkip, `${falseSkip?.id} is skipped but never rang`);
 }
@@ -83,7 +81,7 @@ function checkWakeTimeout({ services }, { wakeEvents }) {
 }
 
 function checkMissions({ model }, { wakeEvents }) {
-  if (model.hasLostWrites) return;
+  if (!canDeriveRings(model)) return;
   const missingKey = model.recentRings
     .filter(({ elapsedMs }) => model.elapsedMs - elapsedMs < 60 * MINUTE_MS)
     .map(({ key }) => key)

@@ -30,6 +30,20 @@ export function findOpenEscape({ lastEscape, elapsedMs }) {
   return isOpen ? lastEscape : null;
 }
 
+/** Returns false if the stored records and the clocks no longer show which occurrences have passed. */
+export function canDeriveRings({ hasLostWrites, timeChangeCount }) {
+  return !hasLostWrites && timeChangeCount <= 1;
+}
+
+/** A one-time alarm has one occurrence, so it matches also if a time zone change moved its date. */
+export function hasRung(model, event) {
+  const alarm = model.previousState.alarms.find(({ id }) => id === event.alarmId);
+  return (
+    model.rungOccurrenceKeys.has(getEventKey(event)) ||
+    model.firedOneTimeAlarmIds.has(alarm?.systemAlarmId)
+  );
+}
+
 /** A pending event rings in the app, or through a retry alarm that fires within 30 seconds. */
 function recordPendingRings({ services, model }, state) {
   const { alarmScheduler, clock } = services;
