@@ -48,9 +48,9 @@ export function hasRung(model, event) {
 function recordPendingRings({ services, model }, state) {
   const { alarmScheduler, clock } = services;
   const isRetryImminent = alarmScheduler.retryAlarm?.fireAt - clock.getNow() <= MINUTE_MS / 2;
-  if (state.foregroundedAt === null && !isRetryImminent && !alarmScheduler.isFailing) return;
+  const canRing = state.foregroundedAt !== null || isRetryImminent || alarmScheduler.isFailing;
   state.wakeEvents
-    .filter((event) => event.outcome === 'pending')
+    .filter((event) => event.outcome === 'pending' && (canRing || hasRung(model, event)))
     .forEach((event) => model.rungOccurrenceKeys.add(getEventKey(event)));
 }
 

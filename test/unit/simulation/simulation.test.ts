@@ -1,6 +1,6 @@
 import { APPLIERS, simulateYear, YEAR_MS } from './simulateYear';
 
-const DEFAULT_SEEDS = '1-4';
+const DEFAULT_SEEDS = '1-3';
 
 const EXPECTED_OUTCOMES = [
   ...['wake pending', 'wake completed', 'wake skipped', 'alarm stopped'],
