@@ -26,6 +26,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
+        styles.text,
         textVariants[variant],
         { color: colors[color] },
         isCentered && styles.centered,
@@ -38,6 +39,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Lets a long unbroken word wrap inside a row.
+  text: { minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '~/hooks/useServices';
-import { radii, sizes, spacing } from '~/theme/tokens';
+import { opacities, radii, sizes, spacing } from '~/theme/tokens';
 import { createThemedStyles } from '~/theme/useTheme';
 
 import { AppText } from './AppText';
@@ -36,7 +36,11 @@ export function SegmentedControl<Value>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isDisabled && styles.disabled]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -73,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control - TRACK_PADDING,
   },
+  disabled: { opacity: opacities.locked },
   selectedSegment: { backgroundColor: colors.surface },
 }));

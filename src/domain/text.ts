@@ -1,8 +1,11 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-/** Trims `text` and collapses each run of whitespace to one space. */
+/** Removes zero-width spaces, trims `text`, and collapses each run of whitespace to one space. */
 export function normalizeText(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return text
+    .replace(/[\u200b\u2060]/g, '')
+    .trim()
+    .replace(/\s+/g, ' ');
 }
 
 /** Counts the grapheme clusters of the normalized `text`, so an emoji sequence counts as 1. */

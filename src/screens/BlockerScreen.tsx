@@ -4,7 +4,7 @@ import { Banner } from '~/components/Banner';
 import { Screen } from '~/components/Screen';
 import { SegmentedControl } from '~/components/SegmentedControl';
 import type { BlockMode } from '~/domain/blockConfig';
-import { isWindowEnforced, saveBlockConfig } from '~/features/blocker/blockerActions';
+import { saveBlockConfig } from '~/features/blocker/blockerActions';
 import { areSettingsLocked } from '~/features/blocker/blockStatusPresentation';
 import { EarnSection } from '~/features/blocker/EarnSection';
 import { EnforcementBanner } from '~/features/blocker/EnforcementBanner';
@@ -34,8 +34,8 @@ export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactE
   const Section = status.state.kind === 'off' ? NoAppsSection : SECTION_BY_MODE[mode];
 
   function selectMode(nextMode: BlockMode): void {
-    // A window that is active now would lock its own hours, so the user reviews them first.
-    if (isWindowEnforced(context, { mode: nextMode })) {
+    // A window locks its own hours once it starts, so the user reviews them first.
+    if (nextMode === 'hard' && selectionToken !== null) {
       navigation.navigate('BlockWindowEditor');
     } else {
       saveBlockConfig(context, { mode: nextMode });

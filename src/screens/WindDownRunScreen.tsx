@@ -39,7 +39,7 @@ export function WindDownRunScreen({ navigation }: RootScreenProps<'WindDownRun'>
         <NightPrompt
           artwork={<SymbolArtwork icon="cloudy-night-outline" tone="night" />}
           title="This wind-down has ended"
-          message="It was left before your phone was put away, so it didn’t count."
+          message="It didn’t count, because Daymark has to be open at the end to see your phone put away."
         >
           <Button label="Done" variant="secondaryOnSky" onPress={closeRun} />
         </NightPrompt>
@@ -53,7 +53,7 @@ export function WindDownRunScreen({ navigation }: RootScreenProps<'WindDownRun'>
       {step === undefined ? (
         <ProofView windDown={windDown} onComplete={handleComplete} />
       ) : (
-        <StepTimer run={run} step={step} proofMethod={windDown.proofMethod} />
+        <StepTimer key={run.stepIndex} run={run} step={step} proofMethod={windDown.proofMethod} />
       )}
     </NightLayout>
   );

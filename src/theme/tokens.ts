@@ -6,7 +6,7 @@ export const sizes = { touchTarget: 44, control: 52, maxColumnWidth: 600 } as co
 
 export const durationsMs = { short: 160, medium: 240, long: 360 } as const;
 
-export const opacities = { pressed: 0.75, disabled: 0.45 } as const;
+export const opacities = { pressed: 0.75, locked: 0.7, disabled: 0.45 } as const;
 
 /** The centred content column, with its gutter. */
 export const columnStyle = {

@@ -47,7 +47,7 @@ test('deletes an alarm by swiping and confirming', async ({ page }) => {
   await page.mouse.move(x + 60, y + 60, { steps: 12 });
   await page.mouse.up();
 
-  await pressInApp('Delete 7:00 AM alarm');
+  await pressInApp('Delete 7:00 AM Work');
   await pressInApp('Delete');
 
   await expect(row).toBeHidden();

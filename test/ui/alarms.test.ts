@@ -141,7 +141,7 @@ describe('list', () => {
   it('cancels the system alarm when its toggle is turned off', async () => {
     const { services } = await openAlarmList([buildAlarm()]);
 
-    await pressControl('7:00 AM alarm', 'switch');
+    await pressControl('7:00 AM Work', 'switch');
 
     expect(services.alarmScheduler.entries.size).toBe(0);
     expect(screen.getByText('All alarms are off')).toBeOnTheScreen();
@@ -155,7 +155,7 @@ describe('list', () => {
     async (isConfirmed, expectedCount) => {
       const { store, closeDialog } = await openAlarmList([buildAlarm()]);
 
-      await pressControl('Delete 7:00 AM alarm');
+      await pressControl('Delete 7:00 AM Work');
       await closeDialog(isConfirmed);
 
       expect(store.getState().alarms).toHaveLength(expectedCount);

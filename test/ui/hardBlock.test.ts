@@ -21,10 +21,20 @@ async function pickTime(segmentName, time) {
 }
 
 describe('window', () => {
-  it('counts down to the window after Hard Block is selected', async () => {
+  it('keeps the Earn shield until the Hard Block hours are saved', async () => {
     const { blockEnforcer } = await renderBlocker({ now: '2027-01-11T19:55' });
 
     await pressControl('Hard Block', 'radio');
+    await pressControl('Cancel');
+
+    expect(blockEnforcer.isShieldActive()).toBe(true);
+  });
+
+  it('counts down to the window after Hard Block is saved', async () => {
+    const { blockEnforcer } = await renderBlocker({ now: '2027-01-11T19:55' });
+
+    await pressControl('Hard Block', 'radio');
+    await pressControl('Save');
 
     expect(screen.getByLabelText('2 h 05, Until next block')).toBeOnTheScreen();
     expect(blockEnforcer.isShieldActive()).toBe(false);

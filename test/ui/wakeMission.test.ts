@@ -124,7 +124,7 @@ describe('skipping', () => {
 
     expect(
       screen.getByText(
-        'The 7:00 AM mission on Monday 11 January wasn’t finished, so your streak went back to 0.',
+        'The 7:00 AM mission on Monday 11 January wasn’t finished, so your streak is 0.',
       ),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Streak: 0 days. Best 1')).toBeOnTheScreen();
@@ -171,4 +171,13 @@ describe('without the camera', () => {
 
     expect(screen.getByText('5 / 15')).toBeOnTheScreen();
   });
+});
+
+it('removes the skip notice once a later mission is completed', async () => {
+  const { performReps } = await renderRingingAlarm({}, { now: '2027-01-12T07:00:00' });
+  await performReps('squat', 15);
+
+  await pressControl('Start the day');
+
+  expect(screen.queryByText('Mission skipped')).toBeNull();
 });

@@ -34,10 +34,20 @@ describe('steps', () => {
     expect(services.soundPlayer.playedEffects).toEqual(['chime']);
   });
 
-  it('reaches the proof, which cannot be skipped, when each step is ended early', async () => {
+  it('ends only one step on a double tap', async () => {
     await openRun();
 
     await pressControl('Next step');
+    await pressControl('Next step');
+
+    expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
+  });
+
+  it('reaches the proof, which cannot be skipped, when each step is ended early', async () => {
+    const { advanceClock } = await openRun();
+
+    await pressControl('Next step');
+    await advanceClock(500);
     await pressControl('Next step');
 
     expect(screen.getByText('Plug in')).toBeOnTheScreen();

@@ -112,7 +112,7 @@ describe('validation', () => {
 
     await pressControl('Save');
 
-    expect(screen.getByText('Not saved yet. Check step 2 below.')).toBeOnTheScreen();
+    expect(screen.getByText('Not saved yet. Check step 2.')).toBeOnTheScreen();
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveProp('value', text);
     expect(store.getState().windDown.steps[1]).toEqual({ text: 'Read', minutes: 5 });

@@ -47,7 +47,7 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
   }
 
   return (
-    <SwipeToDelete label={`Delete ${row.time} alarm`} onDelete={requestDeletion}>
+    <SwipeToDelete label={`Delete ${row.time} ${row.label}`} onDelete={requestDeletion}>
       {(isSwiped) => (
         <Card style={styles.card}>
           <PressableScale
@@ -88,7 +88,7 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
           </PressableScale>
           <View style={styles.toggle}>
             <Toggle
-              label={`${row.time} alarm`}
+              label={`${row.time} ${row.label}`}
               isOn={alarm.enabled}
               onChange={(isOn) => setAlarmEnabled(context, alarm.id, isOn)}
             />

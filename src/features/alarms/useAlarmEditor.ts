@@ -36,8 +36,7 @@ export function useAlarmEditor(alarmId: string | null): AlarmEditor {
   const isWithinLimit = canSaveAlarm(alarms, alarmId);
   const isValid = parsedDraft.repTargetError === null && parsedDraft.labelError === null;
   const invalidField = parsedDraft.repTargetError === null ? 'label' : 'reps';
-  const fieldError =
-    hasSubmitted && !isValid ? `Not saved yet. Check the ${invalidField} below.` : null;
+  const fieldError = hasSubmitted && !isValid ? `Not saved yet. Check the ${invalidField}.` : null;
 
   function submitDraft(): void {
     const canSave = isValid && isWithinLimit;

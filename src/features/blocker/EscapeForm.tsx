@@ -13,6 +13,7 @@ import {
   MIN_REASON_LENGTH,
 } from '~/domain/escapeUse';
 import { useAppContext } from '~/hooks/useAppContext';
+import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 import { useKeepAwake } from '~/hooks/useKeepAwake';
 import { spacing } from '~/theme/tokens';
 
@@ -32,6 +33,7 @@ export function EscapeForm({ onClose }: { onClose: () => void }): ReactElement {
   const isPending = result === 'pending';
   const heldSeconds = isPending ? ESCAPE_HOLD_SECONDS : hold.heldSeconds;
   useKeepAwake();
+  useDiscardConfirmation(reason.trim() !== '');
 
   async function submitEscape(): Promise<void> {
     setResult('pending');

@@ -146,7 +146,7 @@ export function presentBlockerCard(status: BlockStatus): { value: string; captio
   const card = presentEnforcedCard(status);
   if (status.state.kind === 'off' || status.enforcement === 'enforced') return card;
   return {
-    ...card,
+    value: status.blockConfig.mode === 'hard' ? 'Hard Block' : card.value,
     caption: status.enforcement === 'failed' ? BADGES.failed.label : 'Not enforced',
   };
 }

@@ -33,7 +33,7 @@ export function formatSelection({ appCount, categoryCount, websiteCount }: AppSe
 export function getSelectionError({ appCount, websiteCount }: AppSelection): string | null {
   const [count, noun] = appCount >= websiteCount ? [appCount, 'app'] : [websiteCount, 'website'];
   if (count <= MAX_SELECTION_COUNT) return null;
-  return `You chose ${formatCount(count, noun)}, and iOS shields up to ${MAX_SELECTION_COUNT}. Pick whole categories instead. Your previous choice still applies.`;
+  return `You chose ${formatCount(count, noun)}, and iOS shields up to ${MAX_SELECTION_COUNT}. Pick whole categories instead. Nothing was changed.`;
 }
 
 export function getWindowError(settings: WindowSettings): string | null {

@@ -40,7 +40,7 @@ export function useWindowEditor(): WindowEditor {
   }
 
   async function submitDraft(): Promise<void> {
-    if (draftError !== null) return refuseSave('Not saved yet. Check the hours and days below.');
+    if (draftError !== null) return refuseSave('Not saved yet. Check the hours and days.');
     const changes = { ...draft, mode: 'hard' } as const;
     if (!(await confirmBlockChanges(context, changes))) return;
     // The saved window can start while the editor is open.

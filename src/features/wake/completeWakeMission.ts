@@ -32,6 +32,7 @@ export async function completeWakeMission(
         event.outcome === 'pending' ? toCompletedEvent(event) : event,
       ),
       missionProgress: null,
+      skippedWakeEvent: null,
       completedWakeEvent: toCompletedEvent(activeEvent),
     }));
   }

@@ -10,7 +10,7 @@ import { formatCompletedAttempt } from '~/features/mission/missionPresentation';
 export function formatSkipMessage({ scheduledAt }: WakeEvent, uses24HourClock: boolean): string {
   const time = formatClockTime(getRecordedTime(scheduledAt), uses24HourClock);
   const day = format(parseISO(getRecordedDate(scheduledAt)), 'EEEE d MMMM');
-  return `The ${time} mission on ${day} wasn’t finished, so your streak went back to 0.`;
+  return `The ${time} mission on ${day} wasn’t finished, so your streak is 0.`;
 }
 
 /** Returns "15 squats, done at 7:02 AM" for a completed `event`. */

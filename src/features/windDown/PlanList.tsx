@@ -35,7 +35,7 @@ export function PlanList({ windDown, isCompleted }: PlanListProps): ReactElement
         ))}
         <PlanRow
           marker={isCompleted ? 'checkmark' : proof.icon}
-          title={proof.instruction}
+          title={isCompleted ? 'Put your phone away' : proof.instruction}
           value={isCompleted ? 'Done' : undefined}
         />
       </ListGroup>

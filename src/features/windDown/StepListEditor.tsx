@@ -25,12 +25,13 @@ export function StepListEditor({
 }: StepListEditorProps): ReactElement {
   const { haptics } = useServices();
   const [expandedStepId, setExpandedStepId] = useState<number | null>(null);
-  const [limitError, setLimitError] = useState<string | null>(null);
+  // The list to which a step could not be added. Any edit replaces it, which hides the error.
+  const [refusedSteps, setRefusedSteps] = useState<StepDraft[] | null>(null);
 
   function addStep(): void {
     if (steps.length >= MAX_STEP_COUNT) {
       haptics.playFeedback('warning');
-      setLimitError(LIMIT_ERROR);
+      setRefusedSteps(steps);
       return;
     }
     const step = createStepDraft(steps);
@@ -39,7 +40,6 @@ export function StepListEditor({
   }
 
   function removeStep(step: StepDraft): void {
-    setLimitError(null);
     setExpandedStepId(null);
     onChange(steps.filter((other) => other !== step));
   }
@@ -79,7 +79,7 @@ export function StepListEditor({
           </PressableScale>
         )}
       </ListGroup>
-      <FieldError message={limitError} />
+      <FieldError message={refusedSteps === steps ? LIMIT_ERROR : null} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { formatMinutesAndSeconds } from '~/domain/timeFormat';
 import type { ProofMethod, WindDownStep } from '~/domain/windDown';
 import type { WindDownRun } from '~/domain/windDownRun';
 import { useAppContext } from '~/hooks/useAppContext';
+import { useHasElapsed } from '~/hooks/useHasElapsed';
 import { useKeepAwake } from '~/hooks/useKeepAwake';
 import { useNow } from '~/hooks/useNow';
 
@@ -16,6 +17,9 @@ import { NightPrompt } from './NightPrompt';
 import { PROOF_PRESENTATIONS } from './proofPresentation';
 import { endStepEarly } from './runActions';
 import { formatRunPosition } from './tonightPresentation';
+
+/** Ending a step cannot be undone, so a double tap must not end the following one too. */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 interface StepTimerProps {
   run: WindDownRun;
@@ -27,6 +31,7 @@ interface StepTimerProps {
 export function StepTimer({ run, step, proofMethod }: StepTimerProps): ReactElement {
   const context = useAppContext();
   const now = useNow(MS_PER_SECOND);
+  const canEndStep = useHasElapsed(DOUBLE_TAP_TIMEOUT_MS) || run.stepIndex === 0;
   useKeepAwake();
 
   const totalSeconds = step.minutes * SECONDS_PER_MINUTE;
@@ -50,7 +55,17 @@ export function StepTimer({ run, step, proofMethod }: StepTimerProps): ReactElem
       title={step.text}
       message={`Next: ${nextStep?.text ?? PROOF_PRESENTATIONS[proofMethod].instruction}`}
     >
-      <Button label="Next step" variant="secondaryOnSky" onPress={() => endStepEarly(context)} />
+      {run.nightDate !== null && (
+        <AppText variant="footnote" color="onSkyMuted" isCentered>
+          Finish here before you put your phone away.
+        </AppText>
+      )}
+      <Button
+        label="Next step"
+        isDisabled={!canEndStep}
+        variant="secondaryOnSky"
+        onPress={() => endStepEarly(context)}
+      />
     </NightPrompt>
   );
 }

@@ -97,8 +97,8 @@ export function parseWindDownDraft(draft: WindDownDraft): ParsedWindDownDraft {
   const isCodeMissing = draft.proofMethod === 'code' && !draft.codePayload;
 
   function getSaveError(): string | null {
-    if (invalidIndex >= 0) return `Not saved yet. Check step ${invalidIndex + 1} below.`;
-    return isCodeMissing ? 'Not saved yet. Register a code below.' : null;
+    if (invalidIndex >= 0) return `Not saved yet. Check step ${invalidIndex + 1}.`;
+    return isCodeMissing ? 'Not saved yet. Register a code.' : null;
   }
 
   return {

@@ -39,3 +39,7 @@ it.each(['a', '👨‍👩‍👧', '朝', 'e\u0301'])('accepts a label of 40 ×
 it('stores markup in a label as text', () => {
   expect(parseDraftWith({ label: '<b>"Gym"</b> & $1' }).settings.label).toBe('<b>"Gym"</b> & $1');
 });
+
+it('stores a label of zero-width spaces as empty', () => {
+  expect(parseDraftWith({ label: '\u200b \u200b' }).settings.label).toBe('');
+});
