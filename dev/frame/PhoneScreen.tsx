@@ -10,6 +10,7 @@ import { FakeCodeScanner } from '../views/FakeCodeScanner';
 import { FakeConfirmDialog } from '../views/FakeConfirmDialog';
 import { FakeLockScreen } from '../views/FakeLockScreen';
 import { FakeSpeaker } from '../views/FakeSpeaker';
+import { FakeSystemSettings } from '../views/FakeSystemSettings';
 import { FakeTimePicker } from '../views/FakeTimePicker';
 
 const VIEWS: DeviceViews = {
@@ -26,6 +27,7 @@ export function PhoneScreen({ insets }: { insets: EdgeInsets }): ReactElement {
     <SafeAreaInsetsContext value={insets}>
       {device && <App context={device.context} views={VIEWS} />}
       <FakeConfirmDialog />
+      <FakeSystemSettings />
       <FakeLockScreen />
       <FakeSpeaker />
     </SafeAreaInsetsContext>

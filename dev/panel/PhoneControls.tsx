@@ -7,7 +7,7 @@ import { PanelChoice } from './PanelChoice';
 import { usePolledDevice } from '../device/device';
 import { changeSystemSettings } from '../device/deviceActions';
 
-const PERMISSIONS: Record<string, PermissionKind> = {
+export const PERMISSIONS: Record<string, PermissionKind> = {
   Camera: 'camera',
   Motion: 'motion',
   Notifications: 'notifications',

@@ -10,12 +10,16 @@ export async function waitForRender(): Promise<void> {
   await new Promise(requestAnimationFrame);
 }
 
-/** Waits for the topmost visible element on the phone whose accessible label matches `label`. */
+/** Waits for the topmost enabled element on the phone whose accessible label matches `label`. */
 export async function findByLabel(label: string | RegExp): Promise<HTMLElement> {
   function isMatch(element: HTMLElement): boolean {
     const text = element.ariaLabel ?? '';
     const isVisible = element.checkVisibility() && element.closest('[aria-hidden="true"]') === null;
-    return isVisible && (typeof label === 'string' ? text === label : label.test(text));
+    return (
+      isVisible &&
+      element.ariaDisabled !== 'true' &&
+      (typeof label === 'string' ? text === label : label.test(text))
+    );
   }
 
   for (let attempt = 0; attempt < FIND_ATTEMPT_COUNT; attempt += 1) {

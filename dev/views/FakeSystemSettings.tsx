@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListGroup } from '~/components/ListGroup';
+import { ListRow } from '~/components/ListRow';
+import { Screen } from '~/components/Screen';
+import { Toggle } from '~/components/Toggle';
+import type { PermissionKind } from '~/domain/permission';
+import { AppContextProvider } from '~/hooks/useAppContext';
+
+import { usePolledDevice } from '../device/device';
+import { changeSystemSettings } from '../device/deviceActions';
+import { PERMISSIONS } from '../panel/PhoneControls';
+
+/** Daymark's page in the system Settings app. It opens on each `openSettings` call. */
+export function FakeSystemSettings(): ReactElement | null {
+  const device = usePolledDevice();
+  const { openSettingsCount, statuses } = device.services.permissions;
+  const [closeCount, setCloseCount] = useState(0);
+  if (openSettingsCount === closeCount) return null;
+
+  function setPermission(kind: PermissionKind, isGranted: boolean): void {
+    changeSystemSettings(device, ({ permissions }) => {
+      permissions.statuses[kind] = isGranted ? 'granted' : 'denied';
+    });
+  }
+
+  return (
+    <AppContextProvider value={device.context}>
+      <View style={StyleSheet.absoluteFill}>
+        <Screen
+          title="Daymark"
+          subtitle="Simulated iOS Settings"
+          onBack={() => setCloseCount(openSettingsCount)}
+        >
+          <ListGroup>
+            {Object.entries(PERMISSIONS).map(([title, kind]) => (
+              <ListRow
+                key={kind}
+                title={title}
+                accessory={
+                  <Toggle
+                    label={title}
+                    isOn={statuses[kind] === 'granted'}
+                    onChange={(isOn) => setPermission(kind, isOn)}
+                  />
+                }
+              />
+            ))}
+          </ListGroup>
+        </Screen>
+      </View>
+    </AppContextProvider>
+  );
+}
