@@ -61,7 +61,7 @@ export function createFakeAlarmScheduler(
   }
 
   function stopDueAlarms(): void {
-    for (const entry of scheduler.entries.values()) {
+    for (const entry of scheduler.listPermittedEntries()) {
       if (getLastFireTime(entry) === undefined) continue;
       entry.stoppedAt = clock.getNow();
       if (isOneTimeAlarm(entry.alarm)) scheduler.entries.delete(entry.alarmId);

@@ -104,5 +104,6 @@ export function recordTimeChange(model) {
 }
 
 export function recordErase(model) {
-  Object.assign(model, { previousState: DEFAULT_DATA, balanceMinutes: 0, lastEscape: null });
+  Object.assign(model, { previousState: DEFAULT_DATA, balanceMinutes: 0 });
+  markEscapeInterrupted(model);
 }
