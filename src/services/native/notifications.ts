@@ -20,7 +20,7 @@ export type NotificationsLibrary = Pick<
 >;
 
 const notificationDataSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('alarm'), alarmId: z.string() }),
+  z.object({ kind: z.literal('alarm'), alarmId: z.string(), activeSince: dateTimeSchema }),
   z.object({
     kind: z.literal('followUp'),
     alarmId: z.string(),

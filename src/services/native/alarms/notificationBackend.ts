@@ -23,27 +23,33 @@ const REMINDER_REQUEST_COUNT = 1;
 const MAX_ALARM_REQUEST_COUNT =
   MAX_PENDING_REQUEST_COUNT - MAX_FOLLOW_UP_COUNT - REMINDER_REQUEST_COUNT;
 
+type AlarmData = Extract<NotificationData, { kind: 'alarm' }>;
+
 /**
- * Includes `requestCount`, so that an alarm that lost a request no longer matches its stored id.
- * Reconciliation then schedules it again, or cancels its remaining requests if it was deleted.
+ * Includes `activeSince` and `requestCount`, so that the requests of another edit, or of an alarm
+ * that lost one, do not match the stored id. Reconciliation then replaces or cancels them.
  */
-function formatSystemAlarmId(alarmId: string, requestCount: number): string {
-  return `notification:${alarmId}:${requestCount}`;
+function formatSystemAlarmId(
+  { alarmId, activeSince }: Omit<AlarmData, 'kind'>,
+  requestCount: number,
+): string {
+  return `notification:${alarmId}:${activeSince}:${requestCount}`;
 }
 
-/** Returns one alarm id per alarm request. */
-function listAlarmIds(requests: readonly NotificationRequest[]): string[] {
-  return requests
-    .map(parseNotificationData)
-    .filter((data) => data?.kind === 'alarm')
-    .map((data) => data.alarmId);
+/** Returns one entry per alarm request. */
+function listAlarmData(requests: readonly NotificationRequest[]): AlarmData[] {
+  return requests.map(parseNotificationData).filter((data) => data?.kind === 'alarm');
 }
 
 function listScheduledAlarms(requests: readonly NotificationRequest[]): ScheduledAlarm[] {
-  const alarmIds = listAlarmIds(requests);
-  return [...new Set(alarmIds)].map((alarmId) => ({
+  const entries = listAlarmData(requests);
+  const entryByAlarmId = new Map(entries.map((entry) => [entry.alarmId, entry]));
+  return [...entryByAlarmId].map(([alarmId, entry]) => ({
     alarmId,
-    systemAlarmId: formatSystemAlarmId(alarmId, alarmIds.filter((id) => id === alarmId).length),
+    systemAlarmId: formatSystemAlarmId(
+      entry,
+      entries.filter((other) => other.alarmId === alarmId).length,
+    ),
     delivery: 'notification',
   }));
 }
@@ -108,10 +114,13 @@ export function createNotificationBackend(
     async addAlarm(alarm) {
       const requests = createAlarmRequests(alarm, triggerTypes);
       const pendingRequests = await notifications.getAllScheduledNotificationsAsync();
-      const requestCount = listAlarmIds(pendingRequests).length + requests.length;
+      const requestCount = listAlarmData(pendingRequests).length + requests.length;
       if (requestCount > MAX_ALARM_REQUEST_COUNT) return null;
       await scheduleRequests(requests);
-      return formatSystemAlarmId(alarm.id, requests.length);
+      return formatSystemAlarmId(
+        { alarmId: alarm.id, activeSince: alarm.activeSince },
+        requests.length,
+      );
     },
     cancel: (alarmId) =>
       cancelRequests((data) => data.kind === 'alarm' && data.alarmId === alarmId),

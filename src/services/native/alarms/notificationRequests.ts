@@ -45,7 +45,11 @@ function createAlarmTriggers(alarm: Alarm, types: TriggerTypes): NotificationTri
 export function createAlarmRequests(alarm: Alarm, types: TriggerTypes): IdentifiedRequest[] {
   return createAlarmTriggers(alarm, types).map((trigger, index) => ({
     identifier: `alarm:${alarm.id}:${index}`,
-    content: createContent(alarm, { kind: 'alarm', alarmId: alarm.id }),
+    content: createContent(alarm, {
+      kind: 'alarm',
+      alarmId: alarm.id,
+      activeSince: alarm.activeSince,
+    }),
     trigger,
   }));
 }

@@ -71,6 +71,15 @@ describe('an alarm that lost one of its notifications', () => {
   });
 });
 
+it('replaces the notifications of an edit that was never stored', async () => {
+  const { app, scheduler, notifications } = await launchWithScheduler('unavailable');
+  await scheduler.schedule(buildAlarm({ time: '09:00', activeSince: '2027-01-11T06:00:00+01:00' }));
+
+  await reconcileState(app);
+
+  expect(notifications.pending.get('alarm:alarm-1:0').trigger).toMatchObject({ hour: 7 });
+});
+
 it('schedules no notification when nothing has changed', async () => {
   const { app, notifications } = await launchWithScheduler('unavailable');
   const scheduleNotification = jest.spyOn(notifications, 'scheduleNotificationAsync');
