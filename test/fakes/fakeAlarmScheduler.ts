@@ -17,7 +17,7 @@ import type { FakePermissions } from './fakePermissions';
 
 type RingingAlarm = Omit<RetryAlarm, 'fireAt'>;
 
-interface SchedulerEntry extends ScheduledAlarm {
+export interface SchedulerEntry extends ScheduledAlarm {
   alarm: Alarm;
   /** Occurrences up to this time do not ring. */
   stoppedAt: Date;
