@@ -1,5 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import { applyDueNights } from '~/domain/dueNightEvents';
 import { findOpenNightDate } from '~/domain/nightEvent';
 import { advanceRun, compensateClockChange } from '~/domain/windDownRun';
@@ -14,11 +12,14 @@ export function updateNightRecords({ services, store }: AppContext): void {
   const now = new Date(checkpoint.epochMs);
 
   const updatedEvents = applyDueNights(nightEvents, windDown, nightCheckpoint, checkpoint);
+  const isUnchanged =
+    updatedEvents.length === nightEvents.length &&
+    updatedEvents.every((event, index) => event === nightEvents[index]);
   const run = windDownRun && compensateClockChange(windDownRun, nightCheckpoint, checkpoint);
   const openNightDate = findOpenNightDate(windDown, updatedEvents, now);
   store.setState({
     // A new array would rewrite the whole history in storage.
-    nightEvents: shallow(updatedEvents, nightEvents) ? nightEvents : updatedEvents,
+    nightEvents: isUnchanged ? nightEvents : updatedEvents,
     windDownRun: run !== null && windDown.enabled ? advanceRun(run, openNightDate, now) : null,
     nightCheckpoint: checkpoint,
   });
