@@ -1,7 +1,7 @@
 import type { Exercise } from './mission';
 import type { Joint, Joints } from './pose';
 import type { BodySide } from './reps/body';
-import { getDistance, interpolate, type Point, toRadians } from './reps/geometry';
+import { getDistance, interpolateValue, type Point, toRadians } from './reps/geometry';
 
 /** Width divided by height of the frame that the figure's joints refer to. */
 export const FIGURE_ASPECT_RATIO = 9 / 16;
@@ -53,28 +53,32 @@ function buildFrontView(left: Required<BodySide>): Figure {
 /** Segments shorten with `depth` as they rotate towards the viewer. */
 function buildSquat(depth: number): Figure {
   const ankle = { x: 0.125, y: 0 };
-  const knee = extendSegment(ankle, SHIN * interpolate(1, 0.92, depth), interpolate(-6, 15, depth));
-  const hip = { x: HALF_HIP_WIDTH, y: knee.y + THIGH * interpolate(0.99, 0.25, depth) };
-  const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO * interpolate(1, 0.9, depth) };
+  const knee = extendSegment(
+    ankle,
+    SHIN * interpolateValue(1, 0.92, depth),
+    interpolateValue(-6, 15, depth),
+  );
+  const hip = { x: HALF_HIP_WIDTH, y: knee.y + THIGH * interpolateValue(0.99, 0.25, depth) };
+  const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO * interpolateValue(1, 0.9, depth) };
   const elbow = extendSegment(
     shoulder,
-    UPPER_ARM * interpolate(1, 0.9, depth),
-    interpolate(160, 150, depth),
+    UPPER_ARM * interpolateValue(1, 0.9, depth),
+    interpolateValue(160, 150, depth),
   );
-  const wrist = extendSegment(elbow, FOREARM * 0.95, interpolate(-62, -72, depth));
+  const wrist = extendSegment(elbow, FOREARM * 0.95, interpolateValue(-62, -72, depth));
   return buildFrontView({ shoulder, elbow, wrist, hip, knee, ankle });
 }
 
 function buildJumpingJack(depth: number): Figure {
-  const legDegrees = interpolate(-1, 20, depth);
+  const legDegrees = interpolateValue(-1, 20, depth);
   const jumpHeight = 0.035 * Math.sin(Math.PI * depth);
   const legHeight = (THIGH + SHIN) * Math.cos(toRadians(legDegrees));
   const hip = { x: HALF_HIP_WIDTH, y: jumpHeight + legHeight };
   const knee = extendSegment(hip, THIGH, 180 - legDegrees);
   const ankle = extendSegment(knee, SHIN, 180 - legDegrees);
   const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO };
-  const elbow = extendSegment(shoulder, UPPER_ARM, interpolate(166, 38, depth));
-  const wrist = extendSegment(elbow, FOREARM, interpolate(174, 2, depth));
+  const elbow = extendSegment(shoulder, UPPER_ARM, interpolateValue(166, 38, depth));
+  const wrist = extendSegment(elbow, FOREARM, interpolateValue(174, 2, depth));
   return buildFrontView({ shoulder, elbow, wrist, hip, knee, ankle });
 }
 
@@ -90,7 +94,7 @@ function solveElbow(wrist: Point, shoulder: Point): Point {
 
 function buildPushUp(depth: number): Figure {
   const floorHeight = 0.18;
-  const bodyDegrees = interpolate(70.5, 79.5, depth);
+  const bodyDegrees = interpolateValue(70.5, 79.5, depth);
   const ankle = { x: -0.47, y: floorHeight + 0.055 };
   const knee = extendSegment(ankle, SHIN, bodyDegrees);
   const hip = extendSegment(knee, THIGH, bodyDegrees);

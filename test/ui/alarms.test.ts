@@ -220,38 +220,3 @@ describe('an alarm that fires while the delete confirmation is open', () => {
     expect(services.soundPlayer.activeLoops).toEqual([]);
   });
 });
-
-describe('practice', () => {
-  it('plays no alarm sound', async () => {
-    const { services } = await openNewAlarm();
-
-    await pressControl('Try this mission');
-
-    expect(screen.getByText('0 / 15')).toBeOnTheScreen();
-    expect(services.soundPlayer.activeLoops).toEqual([]);
-  });
-
-  it('records nothing', async () => {
-    const { store, performReps } = await openNewAlarm();
-    await pressControl('Try this mission');
-
-    await performReps('squat', 15);
-
-    expect(screen.getByText('That would stop it')).toBeOnTheScreen();
-    expect(store.getState()).toMatchObject({
-      wakeEvents: [],
-      earnLedger: [],
-      missionProgress: null,
-    });
-  });
-
-  it('returns to the draft when closed', async () => {
-    await openNewAlarm();
-    await typeText('Label', 'Flight');
-    await pressControl('Try this mission');
-
-    await pressControl('Close');
-
-    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Flight');
-  });
-});

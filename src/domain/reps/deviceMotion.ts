@@ -1,5 +1,5 @@
 import { type AccelerationSample, getMagnitude } from '../acceleration';
-import { interpolate } from './geometry';
+import { interpolateValue } from './geometry';
 
 /** Time constant of the low-pass filter that removes floor, speaker and haptic vibration. */
 const SMOOTHING_MS = 100;
@@ -27,9 +27,9 @@ function smoothSample(previous: AccelerationSample, next: AccelerationSample): A
   const weight = 1 - Math.exp((previous.timestampMs - next.timestampMs) / SMOOTHING_MS);
   return {
     timestampMs: next.timestampMs,
-    x: interpolate(previous.x, next.x, weight),
-    y: interpolate(previous.y, next.y, weight),
-    z: interpolate(previous.z, next.z, weight),
+    x: interpolateValue(previous.x, next.x, weight),
+    y: interpolateValue(previous.y, next.y, weight),
+    z: interpolateValue(previous.z, next.z, weight),
   };
 }
 

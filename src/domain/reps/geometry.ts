@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
