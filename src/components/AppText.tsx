@@ -40,7 +40,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // Lets a long unbroken word wrap inside a row.
-  text: { minWidth: 0, maxWidth: '100%' },
+  text: { minWidth: 0 },
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
