@@ -13,25 +13,73 @@ const LAYERS = [
   'domain',
 ];
 
-const layerZones = LAYERS.flatMap((layer, index) =>
+const LAYERS_WITH_ROUTE_TYPES = ['screens', 'features'];
+
+const LAYER_ZONES = LAYERS.flatMap((layer, index) =>
   LAYERS.slice(0, index).map((higherLayer) => ({
     target: `./src/${layer}`,
     from: `./src/${higherLayer}`,
-    except: higherLayer === 'navigation' ? ['./routeTypes.ts'] : [],
+    except: LAYERS_WITH_ROUTE_TYPES.includes(layer) ? ['./routeTypes.ts'] : [],
   })),
 );
 
+/** The only hooks that the shared components use. */
+const HOOKS_WITHOUT_STORE_ACCESS = [
+  './useAnnouncement.ts',
+  './useDeviceViews.ts',
+  './useIsLargeText.ts',
+  './useServices.ts',
+];
+const STORE_MESSAGE = 'A shared component takes its data as props, not from the store.';
+
+/** A file in `target` must not import a file in `from`. */
+const IMPORT_ZONES = [
+  ...LAYER_ZONES,
+  { target: './src', from: './src/App.tsx' },
+  { target: './src/theme', from: './src', except: ['./theme'] },
+  { target: './src/domain', from: './src/theme' },
+  { target: './src/components', from: './src/state', message: STORE_MESSAGE },
+  {
+    target: './src/components',
+    from: './src/hooks',
+    except: HOOKS_WITHOUT_STORE_ACCESS,
+    message: STORE_MESSAGE,
+  },
+  {
+    target: ['./src', './modules', './index.ts'],
+    from: ['./dev', './test', './bench', './scripts'],
+  },
+  {
+    target: [
+      './src/*.{ts,tsx}',
+      './src/!(services)/**/*',
+      './src/services/*.ts',
+      './{bench,dev,scripts}/**/*',
+      './test/{builders,fakes}/*.ts',
+    ],
+    from: './src/services/native',
+    message: 'Only index.ts and the tests of an adapter import src/services/native.',
+  },
+];
+
+const DEVICE_MESSAGE = 'Only src/services/native imports a device library.';
 const DEVICE_LIBRARIES = {
   group: [
     'expo',
     'expo-*',
     '!expo-status-bar',
     'react-native-mmkv',
+    'react-native-nitro-modules',
     'react-native-device-activity',
     '@react-native-community/datetimepicker',
     '**/modules/**',
   ],
-  message: 'Only src/services/native imports a device library.',
+  message: DEVICE_MESSAGE,
+};
+const DEVICE_APIS = {
+  name: 'react-native',
+  importNames: ['Alert', 'AppState', 'Linking', 'NativeModules', 'Vibration'],
+  message: DEVICE_MESSAGE,
 };
 const DATE_FNS_INDEX = {
   name: 'date-fns',
@@ -46,6 +94,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-empty': 'error',
       'no-nested-ternary': 'error',
@@ -58,25 +107,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: [
-            ...layerZones,
-            { target: './src/theme', from: './src', except: ['./theme'] },
-            { target: ['./src', './index.ts'], from: ['./dev', './test', './bench'] },
-            {
-              target: [
-                './src/*.tsx',
-                './src/!(services)/**/*',
-                './src/services/*.ts',
-                './dev/**/*',
-              ],
-              from: './src/services/native',
-            },
-          ],
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
@@ -108,6 +139,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: 'ImportExpression', message: 'A dynamic import bypasses the import rules.' },
         { selector: 'Literal[value=/^(sendHttpRequest|expo.fetch)$/]', message: NETWORK_MESSAGE },
         {
           selector:
@@ -125,7 +157,10 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/services/native/**'],
     rules: {
-      'no-restricted-imports': ['error', { paths: [DATE_FNS_INDEX], patterns: [DEVICE_LIBRARIES] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_INDEX, DEVICE_APIS], patterns: [DEVICE_LIBRARIES] },
+      ],
     },
   },
   {

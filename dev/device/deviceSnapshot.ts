@@ -1,6 +1,6 @@
 import type { PermissionStatuses } from '~/domain/permission';
-import type { LocaleSettings } from '~/services/locale';
 import type { AlarmStop, RetryAlarm } from '~/services/alarmScheduler';
+import type { LocaleSettings } from '~/services/locale';
 import type { SchedulerEntry } from '~test/fakes/fakeAlarmScheduler';
 import { createFakeServices, type FakeServices } from '~test/fakes/fakeServices';
 

@@ -11,8 +11,9 @@ import { performWakeMission, ringNextAlarm } from '../device/deviceActions';
 function getSystemAlarmStatus({ alarmScheduler, clock }: FakeServices): string {
   const { retryAlarm, entries } = alarmScheduler;
   if (alarmScheduler.getRingingAlarm() !== null) return 'Ringing';
-  if (retryAlarm === null || new Date(retryAlarm.scheduledAt) > clock.getNow())
+  if (retryAlarm === null || new Date(retryAlarm.scheduledAt) > clock.getNow()) {
     return `${entries.size} scheduled`;
+  }
   const remainingMs = retryAlarm.fireAt.getTime() - clock.getNow().getTime();
   return `Rings again in ${Math.max(0, Math.ceil(remainingMs / 1000))} s`;
 }

@@ -53,12 +53,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.row} {...accessibilityProps}>
         {content}
       </View>
     );
+  }
   const label = [title, value, subtitle].filter((part) => part !== undefined).join(', ');
   return (
     <PressableScale

@@ -22,8 +22,9 @@ export function getBlockState(
   now: Date,
 ): BlockState {
   if (blockConfig.selectionToken === null) return { kind: 'off' };
-  if (blockConfig.mode === 'earn')
+  if (blockConfig.mode === 'earn') {
     return { kind: balanceSeconds > 0 ? 'earnOpen' : 'earnShielded' };
+  }
 
   const window = findNextWindow(blockConfig, now);
   if (window === null) return { kind: 'off' };

@@ -12,8 +12,9 @@ const MIN_RANGE_LENGTH = 3;
 
 export function getWeekdayName(weekday: number): string {
   const name = WEEKDAY_NAMES[weekday];
-  if (name === undefined)
+  if (name === undefined) {
     throw new RangeError(`weekday must be an integer from 0 to 6, got ${weekday}`);
+  }
   return name;
 }
 

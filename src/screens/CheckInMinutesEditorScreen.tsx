@@ -31,8 +31,9 @@ export function CheckInMinutesEditorScreen({
 
   function submitMinutes(): void {
     context.services.haptics.playFeedback(minutes.success ? 'success' : 'warning');
-    if (minutes.success)
+    if (minutes.success) {
       saveAndClose(() => saveBlockConfig(context, { minutesPerCheckIn: minutes.data }));
+    }
   }
 
   return (

@@ -14,10 +14,12 @@ export function CheckInScreen({ navigation }: RootScreenProps<'CheckIn'>): React
   const [missionType, setMissionType] = useState<MissionType | null>(null);
   const [creditSeconds, setCreditSeconds] = useState<number | null>(null);
 
-  if (missionType === null)
+  if (missionType === null) {
     return <CheckInPicker onStart={setMissionType} onClose={navigation.goBack} />;
-  if (creditSeconds !== null)
+  }
+  if (creditSeconds !== null) {
     return <CheckInCredit creditSeconds={creditSeconds} onClose={navigation.goBack} />;
+  }
   return (
     <MissionView
       title="Check-in"

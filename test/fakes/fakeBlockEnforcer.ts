@@ -40,8 +40,9 @@ export function createFakeBlockEnforcer(
 
   function runActions(actions: ShieldAction[]): void {
     for (const { type, notBefore } of actions) {
-      if (notBefore === undefined || clock.getNow() >= notBefore)
+      if (notBefore === undefined || clock.getNow() >= notBefore) {
         isShieldActive = type === 'shield';
+      }
     }
   }
 

@@ -63,8 +63,9 @@ export function createFakeClock(start: Date | string): FakeClock {
     advanceBy,
     jumpTo(date) {
       const targetMs = new Date(date).getTime() - wallOffsetMs;
-      if (targetMs < Math.floor(elapsedMs))
+      if (targetMs < Math.floor(elapsedMs)) {
         throw new RangeError(`date ${date} is before the current time`);
+      }
       elapsedMs = targetMs;
       advanceBy(0);
     },

@@ -102,8 +102,9 @@ export function createFakeScene({
   };
 
   function readFaceDownSample(timestampMs: number): AccelerationSample {
-    if (haptics.playedFeedback.length > sensedHapticCount)
+    if (haptics.playedFeedback.length > sensedHapticCount) {
       disturbances.vibrationStartMs = timestampMs;
+    }
     sensedHapticCount = haptics.playedFeedback.length;
     return buildFaceDownSample(timestampMs, disturbances);
   }

@@ -10,8 +10,12 @@ const SYSTEM_ERROR: ScheduleResult = { systemAlarmId: null, refusalReason: 'syst
 
 /** Matches `alarm` by identity: the result does not apply to an edit made while it was scheduled. */
 function storeScheduleResult(store: AppStore, alarm: Alarm, result: ScheduleResult): void {
-  if (alarm.systemAlarmId === result.systemAlarmId && alarm.refusalReason === result.refusalReason)
+  if (
+    alarm.systemAlarmId === result.systemAlarmId &&
+    alarm.refusalReason === result.refusalReason
+  ) {
     return;
+  }
   if (!store.getState().alarms.includes(alarm)) return;
   store.setState(({ alarms }) => ({
     alarms: alarms.map((stored) => (stored === alarm ? { ...alarm, ...result } : stored)),
@@ -74,6 +78,7 @@ export async function reconcileAlarms(context: AppContext): Promise<void> {
     await reconcileRetryAlarm(context);
   }
   // Stopping a one-time alarm removes it, also if a time zone or clock change left it enabled.
-  if (status.isRinging)
+  if (status.isRinging) {
     await scheduleMissingAlarms(context, await services.alarmScheduler.getStatus());
+  }
 }

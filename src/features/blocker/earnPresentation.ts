@@ -27,8 +27,9 @@ export function presentCheckInOffer(
 ): { title: string; message: string } {
   const creditMinutes = toWholeMinutes(creditSeconds);
   const limit = `Your balance holds up to ${MAX_BALANCE_MINUTES} minutes`;
-  if (creditMinutes === 0)
+  if (creditMinutes === 0) {
     return { title: 'Your balance is full', message: `${limit}. Spend some, then check in again.` };
+  }
   return {
     title: `Earn ${formatCount(creditMinutes, 'minute')}`,
     message:

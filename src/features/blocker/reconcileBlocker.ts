@@ -46,8 +46,9 @@ async function reconcileSelection({ services, store }: AppContext): Promise<void
   if (blockConfig.selectionToken === null) return;
 
   const content = presentShield(blockConfig, services.locale.getSettings().uses24HourClock);
-  if (!shallow(content, blockEnforcer.getShieldContent()))
+  if (!shallow(content, blockEnforcer.getShieldContent())) {
     await blockEnforcer.setShieldContent(content);
+  }
   if (blockConfig.selectionToken !== blockEnforcer.getSelectionToken()) {
     // A running monitor keeps counting the apps that it started with.
     await stopUnexpectedMonitors(blockEnforcer, []);

@@ -16,7 +16,8 @@ export async function stopUnexpectedMonitors(
   expectedMonitors: readonly BlockMonitor[],
 ): Promise<void> {
   for (const monitorId of blockEnforcer.listMonitorIds()) {
-    if (!expectedMonitors.some(({ id }) => id === monitorId))
+    if (!expectedMonitors.some(({ id }) => id === monitorId)) {
       await blockEnforcer.stopMonitor(monitorId);
+    }
   }
 }

@@ -26,8 +26,9 @@ export function useAppPicker(): AppPicker {
 
   async function openPicker(): Promise<void> {
     // The system picker lists apps only after Screen Time is authorized.
-    if (blockEnforcer.getPermission() === 'undetermined')
+    if (blockEnforcer.getPermission() === 'undetermined') {
       await requestPermissions(context, ['screenTime']);
+    }
     setError(null);
     setIsOpen(true);
   }

@@ -11,8 +11,9 @@ export function useHasStalled(isCameraRunning: boolean, progressCount: number): 
   const [stalledCount, setStalledCount] = useState<number | null>(null);
 
   useEffect(() => {
-    if (isCameraRunning)
+    if (isCameraRunning) {
       return clock.setTimeout(() => setStalledCount(progressCount), STALL_TIMEOUT_MS);
+    }
   }, [clock, isCameraRunning, progressCount]);
 
   return stalledCount === progressCount;

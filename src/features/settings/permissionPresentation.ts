@@ -59,8 +59,9 @@ function describeEffect(kind: PermissionKind, statuses: PermissionStatuses): str
   if (statuses[kind] === 'granted') return purpose;
   // iOS delivers accelerometer samples until the motion permission is denied.
   if (kind === 'motion' && statuses.motion === 'undetermined') return purpose;
-  if (kind === 'alarms' && statuses.notifications !== 'granted')
+  if (kind === 'alarms' && statuses.notifications !== 'granted') {
     return 'Alarms can’t ring while Daymark is closed.';
+  }
   return limitation;
 }
 

@@ -19,8 +19,9 @@ const ReduceVolumeContext = createContext<(() => void) | null>(null);
 /** Returns the function that a wake mission calls on each rep. */
 export function useReduceAlarmVolume(): () => void {
   const reduceVolume = useContext(ReduceVolumeContext);
-  if (reduceVolume === null)
+  if (reduceVolume === null) {
     throw new Error('useReduceAlarmVolume requires an AlarmSoundProvider ancestor');
+  }
   return reduceVolume;
 }
 

@@ -68,8 +68,9 @@ export function presentTonight(
   const startTime = toTimeOfDay(night.startsAt);
 
   function getProgress(): Pick<TonightPresentation, 'phase' | 'status'> {
-    if (windDownRun !== null)
+    if (windDownRun !== null) {
       return { phase: 'inProgress', status: formatRunPosition(windDownRun) };
+    }
     if (completedAt !== null) {
       const completionTime = formatClockTime(getRecordedTime(completedAt), uses24HourClock);
       return { phase: 'done', status: `Done at ${completionTime}` };

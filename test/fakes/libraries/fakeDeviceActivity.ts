@@ -95,8 +95,9 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
     pollAuthorizationStatus: async () => authorizationStatus,
     async requestAuthorization() {
       library.setAuthorizationStatus(library.promptResult);
-      if (authorizationStatus !== AUTHORIZATION_STATUS.approved)
+      if (authorizationStatus !== AUTHORIZATION_STATUS.approved) {
         throw new Error('FamilyControlsError');
+      }
     },
     onAuthorizationStatusChange: (listener) => ({ remove: statusEmitter.subscribe(listener) }),
     onDeviceActivityMonitorEvent: (listener) => ({ remove: monitorEmitter.subscribe(listener) }),

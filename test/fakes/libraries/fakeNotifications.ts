@@ -62,8 +62,9 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
         throw new Error(`Failed to schedule notification "${request.identifier}"`);
       }
       library.pending.delete(request.identifier);
-      if (library.pending.size < MAX_PENDING_COUNT)
+      if (library.pending.size < MAX_PENDING_COUNT) {
         library.pending.set(request.identifier, request);
+      }
       return request.identifier;
     },
     setNotificationHandler(nextHandler) {
@@ -80,8 +81,9 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     async deliverRequest(identifier) {
       const request = getByIdentifier(library.pending, identifier);
       const { type } = request.trigger as { type: string };
-      if (type === TRIGGER_TYPES.CALENDAR || type === TRIGGER_TYPES.DATE)
+      if (type === TRIGGER_TYPES.CALENDAR || type === TRIGGER_TYPES.DATE) {
         library.pending.delete(identifier);
+      }
       const notification = { request, date: clock.getNow().getTime() / MS_PER_SECOND };
       library.presented.set(identifier, notification);
       return handler?.handleNotification(notification);

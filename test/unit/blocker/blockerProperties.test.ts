@@ -84,8 +84,9 @@ async function runCommands(enforcer, mode, commands, assertState) {
     async usage(maxMinutes) {
       const { blockConfig } = phone.getState();
       const minuteCount = await phone.simulateUsage(maxMinutes);
-      if (blockConfig.mode === 'earn' && blockConfig.selectionToken !== null)
+      if (blockConfig.mode === 'earn' && blockConfig.selectionToken !== null) {
         model.balanceSeconds -= minuteCount * 60;
+      }
     },
     edit: phone.saveConfig,
     escape: () => phone.openEscapeHatch(),
@@ -104,8 +105,9 @@ async function runCommands(enforcer, mode, commands, assertState) {
   };
 
   for (const { type, value } of [...commands, { type: 'relaunch' }]) {
-    if (!model.isAppRunning && ['checkIn', 'edit', 'escape'].includes(type))
+    if (!model.isAppRunning && ['checkIn', 'edit', 'escape'].includes(type)) {
       await handlers.relaunch();
+    }
     await phone.runAndWait(() => handlers[type](value));
     await assertState(phone, model);
   }
@@ -129,8 +131,9 @@ describe.each(ENFORCERS)('random commands on the %s enforcer', (enforcer) => {
       const canMonitorBeExpired = !model.isAppRunning && now - model.launchedAt >= 94 * 3_600_000;
 
       expect(model.balanceSeconds).toBeGreaterThanOrEqual(0);
-      if (model.isAppRunning)
+      if (model.isAppRunning) {
         expect(sumSeconds(phone.getState().earnLedger)).toBe(model.balanceSeconds);
+      }
       if (!canMonitorBeExpired) {
         expect(phone.screenTime.isShieldActive()).toBe(
           isShieldExpected(phone.getState(), model.balanceSeconds, now),

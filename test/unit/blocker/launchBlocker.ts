@@ -52,8 +52,9 @@ export async function launchBlocker(
     /** Uses a selected app until it is shielded, for at most `maxMinutes`. Returns the minutes used. */
     async simulateUsage(maxMinutes) {
       let minuteCount = 0;
-      while (minuteCount < maxMinutes && (await runAndWait(screenTime.simulateUsageMinute)))
+      while (minuteCount < maxMinutes && (await runAndWait(screenTime.simulateUsageMinute))) {
         minuteCount += 1;
+      }
       return minuteCount;
     },
     /** Moves the clock to each of `times`, and returns whether the shield was active at each. */

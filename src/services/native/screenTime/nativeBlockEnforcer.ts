@@ -101,8 +101,9 @@ export function createNativeBlockEnforcer(
     listMonitorIds: () => deviceActivity.getActivities().map(toMonitorId),
     async startMonitor(monitor) {
       const selectionToken = getSelectionToken();
-      if (selectionToken === null)
+      if (selectionToken === null) {
         throw new Error(`Monitor ${monitor.id} requires an applied selection`);
+      }
       const activityName = toActivityName(monitor.id);
       cleanUpRemovedActivities();
       // An interval that has already started calls back at once, so its actions are stored first.
