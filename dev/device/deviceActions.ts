@@ -9,7 +9,7 @@ import type { Device } from './device';
 import { pressControl } from '../scenarios/userActions';
 
 /** Applies `change` with the app in the background, as a visit to the system Settings app does. */
-export function changeSystemSettings(
+export function applyInBackground(
   { services }: Device,
   change: (services: FakeServices) => void,
 ): void {

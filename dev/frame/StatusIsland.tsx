@@ -28,7 +28,7 @@ export function StatusIsland({ topInset, onPress }: StatusIslandProps): ReactEle
     >
       {soundPlayer.activeLoops.length > 0 && <Icon name="volume-high" size={14} color="sunlight" />}
       <AppText variant="footnoteStrong" color="onSky">
-        {formatClockTime(toTimeOfDay(clock.getNow()), locale.settings.uses24HourClock)}
+        {formatClockTime(toTimeOfDay(clock.getNow()), locale.settings.is24HourClock)}
       </AppText>
       {onPress && (
         <AppText variant="footnote" color="onSkyMuted">

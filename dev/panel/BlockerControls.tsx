@@ -6,7 +6,7 @@ import { FakeAppButton } from './FakeAppButton';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
 import { usePolledDevice } from '../device/device';
-import { changeSystemSettings } from '../device/deviceActions';
+import { applyInBackground } from '../device/deviceActions';
 import { parseSelectionToken, SAMPLE_APPS } from '../sampleData/sampleApps';
 
 export function BlockerControls(): ReactElement {
@@ -18,13 +18,13 @@ export function BlockerControls(): ReactElement {
   const selectedAppState = isShieldActive ? 'Shielded' : 'Open';
 
   function simulateAppUsage(isSelected: boolean): void {
-    changeSystemSettings(device, () =>
+    applyInBackground(device, () =>
       isSelected ? blockEnforcer.simulateUsageMinute() : clock.advanceBy(MS_PER_MINUTE),
     );
   }
 
   function toggleFailure(): void {
-    changeSystemSettings(device, (services) => {
+    applyInBackground(device, (services) => {
       services.blockEnforcer.isFailing = !services.blockEnforcer.isFailing;
     });
   }

@@ -5,7 +5,7 @@ import { useTheme } from '~/theme/useTheme';
 
 import { PanelChoice } from './PanelChoice';
 import { usePolledDevice } from '../device/device';
-import { changeSystemSettings } from '../device/deviceActions';
+import { applyInBackground } from '../device/deviceActions';
 
 export const PERMISSIONS: Record<string, PermissionKind> = {
   Camera: 'camera',
@@ -31,7 +31,7 @@ export function PhoneControls({
   const { locale, permissions, soundPlayer, storage } = device.services;
 
   function updateFake<Fake extends object>(fake: Fake, changes: Partial<Fake>): void {
-    changeSystemSettings(device, () => Object.assign(fake, changes));
+    applyInBackground(device, () => Object.assign(fake, changes));
   }
 
   return (
@@ -54,8 +54,8 @@ export function PhoneControls({
       <PanelChoice
         title="Time format"
         options={{ '12-hour': false, '24-hour': true }}
-        value={locale.settings.uses24HourClock}
-        onChange={(uses24HourClock) => updateFake(locale.settings, { uses24HourClock })}
+        value={locale.settings.is24HourClock}
+        onChange={(is24HourClock) => updateFake(locale.settings, { is24HourClock })}
       />
       <PanelChoice
         title="Week starts on"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '~/components/Button';
 import { getNextFireTime } from '~/domain/alarmSchedule';
-import { saveWindDown } from '~/features/windDown/saveWindDown';
+import { saveWindDown } from '~/features/windDown/setup/saveWindDown';
 
 import { PanelButton } from './PanelButton';
 import { PanelChoice } from './PanelChoice';

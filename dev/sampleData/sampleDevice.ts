@@ -1,7 +1,7 @@
 import { DEFAULT_BLOCK_CONFIG, type BlockConfig } from '~/domain/blockConfig';
 import { toDateTime } from '~/domain/time';
 import type { WindDown } from '~/domain/windDown';
-import { DEFAULT_WIND_DOWN_SETTINGS } from '~/features/windDown/windDownDraft';
+import { DEFAULT_WIND_DOWN_SETTINGS } from '~/features/windDown/setup/windDownDraft';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 import type { FakeDeviceOptions } from '~test/fakes/fakeServices';
 

@@ -28,7 +28,7 @@ export const ALARM_SCENARIOS: ScenarioGroup = {
   alarmsEmpty: { buildDevice: buildEmptyDevice, runSteps: openAlarms },
   alarmList: { buildDevice: buildSampleDevice, runSteps: openAlarms },
   alarmList24Hour: {
-    buildDevice: () => buildSampleDevice({ locale: { uses24HourClock: true, firstWeekday: 0 } }),
+    buildDevice: () => buildSampleDevice({ locale: { is24HourClock: true, firstWeekday: 0 } }),
     runSteps: openAlarms,
   },
   alarmListFull: { buildDevice: buildDeviceAtAlarmLimit, runSteps: openAlarms },

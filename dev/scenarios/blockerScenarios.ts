@@ -33,7 +33,7 @@ function buildDeviceInWindow(): FakeDeviceOptions {
 }
 
 /** Opens the Blocker tab, then presses each of `labels`. */
-function createScenario(
+function buildBlockerScenario(
   buildDevice: Scenario['buildDevice'],
   ...labels: (string | RegExp)[]
 ): Scenario {
@@ -56,23 +56,28 @@ async function completeEscape(device: Device, elapsedMinutes: number): Promise<v
 }
 
 export const BLOCKER_SCENARIOS: ScenarioGroup = {
-  blockerNoApps: createScenario(() =>
+  blockerNoApps: buildBlockerScenario(() =>
     buildSampleDevice({ data: { blockConfig: DEFAULT_BLOCK_CONFIG } }),
   ),
-  blockerPermissionNotAsked: createScenario(buildEmptyDevice),
-  blockerNotEnforced: createScenario(() =>
+  blockerPermissionNotAsked: buildBlockerScenario(buildEmptyDevice),
+  blockerNotEnforced: buildBlockerScenario(() =>
     buildSampleDevice({ permissions: { screenTime: 'denied' } }),
   ),
   blockerEnforcementFailed: {
-    ...createScenario(buildSampleDevice),
+    ...buildBlockerScenario(buildSampleDevice),
     configureFakes({ blockEnforcer }) {
       blockEnforcer.isFailing = true;
     },
   },
-  blockerPicker: createScenario(buildSampleDevice, /^Choose apps/),
-  blockerTooManyApps: createScenario(buildSampleDevice, /^Choose apps/, APP_BATCH.name, 'Save'),
+  blockerPicker: buildBlockerScenario(buildSampleDevice, /^Choose apps/),
+  blockerTooManyApps: buildBlockerScenario(
+    buildSampleDevice,
+    /^Choose apps/,
+    APP_BATCH.name,
+    'Save',
+  ),
 
-  earnOpen: createScenario(buildSampleDevice),
+  earnOpen: buildBlockerScenario(buildSampleDevice),
   earnShielded: {
     buildDevice: buildSampleDevice,
     async runSteps({ services }) {
@@ -80,7 +85,7 @@ export const BLOCKER_SCENARIOS: ScenarioGroup = {
       while (services.blockEnforcer.simulateUsageMinute()) await waitForRender();
     },
   },
-  earnBalanceFull: createScenario(() => buildDeviceWithBalance(180)),
+  earnBalanceFull: buildBlockerScenario(() => buildDeviceWithBalance(180)),
   earnByWallClock: {
     buildDevice: buildSampleDevice,
     async runSteps({ services }) {
@@ -90,7 +95,7 @@ export const BLOCKER_SCENARIOS: ScenarioGroup = {
       services.blockEnforcer.fireThresholdsEarly();
     },
   },
-  earnMinutesEditor: createScenario(buildSampleDevice, /^Per check-in/),
+  earnMinutesEditor: buildBlockerScenario(buildSampleDevice, /^Per check-in/),
   earnMinutesInvalid: {
     buildDevice: buildSampleDevice,
     async runSteps() {
@@ -98,8 +103,8 @@ export const BLOCKER_SCENARIOS: ScenarioGroup = {
       await typeText('Minutes per check-in', '90');
     },
   },
-  checkIn: createScenario(buildSampleDevice, /^Check in for/),
-  checkInNearLimit: createScenario(() => buildDeviceWithBalance(174), /^Check in for/),
+  checkIn: buildBlockerScenario(buildSampleDevice, /^Check in for/),
+  checkInNearLimit: buildBlockerScenario(() => buildDeviceWithBalance(174), /^Check in for/),
   checkInCredit: {
     buildDevice: buildSampleDevice,
     async runSteps(device) {
@@ -108,23 +113,23 @@ export const BLOCKER_SCENARIOS: ScenarioGroup = {
     },
   },
 
-  hardBlockUpcoming: createScenario(buildDeviceBeforeWindow),
-  hardBlockActive: createScenario(buildDeviceInWindow),
+  hardBlockUpcoming: buildBlockerScenario(buildDeviceBeforeWindow),
+  hardBlockActive: buildBlockerScenario(buildDeviceInWindow),
   hardBlockOnHome: { buildDevice: buildDeviceInWindow },
-  hardBlockEditor: createScenario(buildDeviceBeforeWindow, /^Block hours/),
-  hardBlockEditorInvalid: createScenario(
+  hardBlockEditor: buildBlockerScenario(buildDeviceBeforeWindow, /^Block hours/),
+  hardBlockEditorInvalid: buildBlockerScenario(
     buildDeviceBeforeWindow,
     /^Block hours/,
     ...['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'],
     'Save',
   ),
-  hardBlockConfirmation: createScenario(
+  hardBlockConfirmation: buildBlockerScenario(
     () => buildSampleDevice({ now: TIME_IN_WINDOW }),
     'Hard Block',
     'Save',
   ),
 
-  escapeHatch: createScenario(buildDeviceInWindow, 'Use escape hatch'),
+  escapeHatch: buildBlockerScenario(buildDeviceInWindow, 'Use escape hatch'),
   escapeReasonTooShort: {
     buildDevice: buildDeviceInWindow,
     runSteps: (device) => holdEscapeHatch(device, 'Bored', 0),

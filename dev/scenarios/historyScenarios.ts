@@ -21,7 +21,7 @@ export const HISTORY_SCENARIOS: ScenarioGroup = {
   historySharp: { buildDevice: buildSampleDevice, runSteps: openHistory },
   historyWorn: { buildDevice: buildWornDevice, runSteps: openHistory },
   history24Hour: {
-    buildDevice: () => buildSampleDevice({ locale: { uses24HourClock: true } }),
+    buildDevice: () => buildSampleDevice({ locale: { is24HourClock: true } }),
     runSteps: openHistory,
   },
   historyExtremes: { buildDevice: buildExtremeDevice, runSteps: openHistory },

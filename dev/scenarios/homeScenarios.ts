@@ -14,7 +14,7 @@ export const HOME_SCENARIOS: ScenarioGroup = {
   },
   homeWorn: { buildDevice: buildWornDevice },
   home24Hour: {
-    buildDevice: () => buildSampleDevice({ locale: { uses24HourClock: true } }),
+    buildDevice: () => buildSampleDevice({ locale: { is24HourClock: true } }),
   },
   homeExtremes: { buildDevice: buildExtremeDevice },
   homeTenYears: { buildDevice: buildTenYearDevice },

@@ -9,8 +9,8 @@ import { BEDSIDE_CODE, OTHER_CODE } from '../sampleData/sampleCodes';
 import { buildEmptyDevice, buildSampleDevice, SAMPLE_WIND_DOWN } from '../sampleData/sampleDevice';
 
 const NEXT_NOON = '2027-01-15T12:00:00';
-const FACE_DOWN: Partial<WindDown> = { proofMethod: 'faceDown' };
-const CODE: Partial<WindDown> = { proofMethod: 'code', codePayload: BEDSIDE_CODE };
+const FACE_DOWN_PROOF: Partial<WindDown> = { proofMethod: 'faceDown' };
+const CODE_PROOF: Partial<WindDown> = { proofMethod: 'code', codePayload: BEDSIDE_CODE };
 const LONGEST_ROUTINE: Partial<WindDown> = {
   steps: [
     { text: 'Make tomorrow’s lunch, water the plants and lock every door!', minutes: 60 },
@@ -20,7 +20,7 @@ const LONGEST_ROUTINE: Partial<WindDown> = {
 };
 
 /** Opens the Wind-down tab of the sample device with `changes` applied, then runs `runSteps`. */
-function buildScenario(
+function buildWindDownScenario(
   changes: Partial<WindDown>,
   runSteps?: Scenario['runSteps'],
   options: FakeDeviceOptions = {},
@@ -62,75 +62,83 @@ function openCodeRegistration(): Promise<void> {
 
 export const WIND_DOWN_SCENARIOS: ScenarioGroup = {
   windDownEmpty: { buildDevice: buildEmptyDevice, runSteps: () => pressControl('Wind-down') },
-  windDownTonight: buildScenario({}),
-  windDownInProgress: buildScenario({}, async (device) => {
+  windDownTonight: buildWindDownScenario({}),
+  windDownInProgress: buildWindDownScenario({}, async (device) => {
     await reachSecondStep(device);
     await pressControl('Close');
   }),
-  windDownDone: buildScenario({}, async (device) => {
+  windDownDone: buildWindDownScenario({}, async (device) => {
     await completeWithCharger(device);
     await pressControl('Done');
   }),
-  windDownMissed: buildScenario({}, undefined, { now: NEXT_NOON, data: { alarms: [] } }),
-  windDownOff: buildScenario({ enabled: false }),
-  windDownNoReminder: buildScenario(LONGEST_ROUTINE, undefined, {
+  windDownMissed: buildWindDownScenario({}, undefined, { now: NEXT_NOON, data: { alarms: [] } }),
+  windDownOff: buildWindDownScenario({ enabled: false }),
+  windDownNoReminder: buildWindDownScenario(LONGEST_ROUTINE, undefined, {
     permissions: { notifications: 'denied' },
   }),
   windDownSetupNew: {
     buildDevice: buildEmptyDevice,
     runSteps: () => pressControl('Wind-down', 'Set up wind-down'),
   },
-  windDownSetupStep: buildScenario({}, () => pressControl('Edit wind-down', /^Step 2/)),
-  windDownSetupInvalid: buildScenario({}, async () => {
+  windDownSetupStep: buildWindDownScenario({}, () => pressControl('Edit wind-down', /^Step 2/)),
+  windDownSetupInvalid: buildWindDownScenario({}, async () => {
     await pressControl('Edit wind-down', 'Add a step');
     await typeText('Minutes', '90');
     await pressControl('Save', 'Move step up');
   }),
-  windDownSetupFull: buildScenario(LONGEST_ROUTINE, () =>
+  windDownSetupFull: buildWindDownScenario(LONGEST_ROUTINE, () =>
     pressControl('Edit wind-down', 'Add a step', 'Charger'),
   ),
-  windDownSetupNoCode: buildScenario({}, async () => {
+  windDownSetupNoCode: buildWindDownScenario({}, async () => {
     await pressControl('Edit wind-down', 'Code', 'Save');
     (await findByLabel(/^Register a code/)).scrollIntoView({ block: 'center' });
   }),
-  codeRegistration: buildScenario({}, openCodeRegistration),
-  codeRegistrationTimeout: buildScenario({}, async (device) => {
+  codeRegistration: buildWindDownScenario({}, openCodeRegistration),
+  codeRegistrationTimeout: buildWindDownScenario({}, async (device) => {
     await openCodeRegistration();
     await advanceClock(device, 8000);
   }),
-  windDownStep: buildScenario({}, reachSecondStep),
-  windDownPractice: buildScenario(LONGEST_ROUTINE, () => pressControl('Try a practice run'), {
-    now: NEXT_NOON,
-    data: { alarms: [] },
-  }),
-  windDownAbandoned: buildScenario({}, async ({ services }) => {
+  windDownStep: buildWindDownScenario({}, reachSecondStep),
+  windDownPractice: buildWindDownScenario(
+    LONGEST_ROUTINE,
+    () => pressControl('Try a practice run'),
+    {
+      now: NEXT_NOON,
+      data: { alarms: [] },
+    },
+  ),
+  windDownAbandoned: buildWindDownScenario({}, async ({ services }) => {
     await reachProof();
     services.clock.jumpTo('2027-01-15T05:00:00');
   }),
-  proofCharger: buildScenario({}, reachProof),
-  proofChargerTimeout: buildScenario({}, async (device) => {
+  proofCharger: buildWindDownScenario({}, reachProof),
+  proofChargerTimeout: buildWindDownScenario({}, async (device) => {
     await reachProof();
     await advanceClock(device, MS_PER_MINUTE);
   }),
-  proofFaceDown: buildScenario(FACE_DOWN, reachProof),
-  proofFaceDownCounting: buildScenario(FACE_DOWN, layFaceDown),
-  proofFaceDownLifted: buildScenario(FACE_DOWN, async (device) => {
+  proofFaceDown: buildWindDownScenario(FACE_DOWN_PROOF, reachProof),
+  proofFaceDownCounting: buildWindDownScenario(FACE_DOWN_PROOF, layFaceDown),
+  proofFaceDownLifted: buildWindDownScenario(FACE_DOWN_PROOF, async (device) => {
     await layFaceDown(device);
     device.scene.liftPhone();
     await advanceClock(device, 500);
   }),
-  proofNoSensor: buildScenario(FACE_DOWN, reachProof, { permissions: { motion: 'unavailable' } }),
-  proofCode: buildScenario(CODE, reachProof),
-  proofWrongCode: buildScenario(CODE, async (device) => {
+  proofNoSensor: buildWindDownScenario(FACE_DOWN_PROOF, reachProof, {
+    permissions: { motion: 'unavailable' },
+  }),
+  proofCode: buildWindDownScenario(CODE_PROOF, reachProof),
+  proofWrongCode: buildWindDownScenario(CODE_PROOF, async (device) => {
     await reachProof();
     device.scene.setCodeInView(OTHER_CODE);
     await advanceClock(device, 500);
     await pressControl('Code not here?');
   }),
-  proofCameraDenied: buildScenario(CODE, reachProof, { permissions: { camera: 'denied' } }),
-  goodNight: buildScenario({}, completeWithCharger),
-  goodNightNoAlarm: buildScenario({}, completeWithCharger, { data: { alarms: [] } }),
-  goodNightAlarmIssue: buildScenario({}, completeWithCharger, {
+  proofCameraDenied: buildWindDownScenario(CODE_PROOF, reachProof, {
+    permissions: { camera: 'denied' },
+  }),
+  goodNight: buildWindDownScenario({}, completeWithCharger),
+  goodNightNoAlarm: buildWindDownScenario({}, completeWithCharger, { data: { alarms: [] } }),
+  goodNightAlarmIssue: buildWindDownScenario({}, completeWithCharger, {
     permissions: { alarms: 'denied', notifications: 'denied' },
   }),
 };

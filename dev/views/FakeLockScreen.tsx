@@ -31,7 +31,7 @@ export function FakeLockScreen(): ReactElement | null {
             {ringingAlarm ? ringingAlarm.label || 'Alarm' : format(now, 'EEEE d MMMM')}
           </AppText>
           <AppText variant="displayLarge">
-            {getClockTimeParts(toTimeOfDay(now), locale.settings.uses24HourClock).digits}
+            {getClockTimeParts(toTimeOfDay(now), locale.settings.is24HourClock).digits}
           </AppText>
         </View>
         <View style={styles.actions}>

@@ -8,7 +8,7 @@ import type { PermissionKind } from '~/domain/permission';
 import { AppContextProvider } from '~/hooks/useAppContext';
 
 import { usePolledDevice } from '../device/device';
-import { changeSystemSettings } from '../device/deviceActions';
+import { applyInBackground } from '../device/deviceActions';
 import { PERMISSIONS } from '../panel/PhoneControls';
 
 /** Daymark's page in the system Settings app. It opens on each `openSettings` call. */
@@ -19,7 +19,7 @@ export function FakeSystemSettings(): ReactElement | null {
   if (openSettingsCount === closeCount) return null;
 
   function setPermission(kind: PermissionKind, isGranted: boolean): void {
-    changeSystemSettings(device, ({ permissions }) => {
+    applyInBackground(device, ({ permissions }) => {
       permissions.statuses[kind] = isGranted ? 'granted' : 'denied';
     });
   }

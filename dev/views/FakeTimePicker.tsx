@@ -19,9 +19,9 @@ export function FakeTimePicker({
   accessibilityLabel,
 }: TimePickerProps): ReactElement {
   const styles = useStyles();
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const { hour, minute } = parseTimeOfDay(value);
-  const hours = uses24HourClock ? HOURS_24 : HOURS_12;
+  const hours = is24HourClock ? HOURS_24 : HOURS_12;
   const hourIndex = hour % hours.length;
 
   function changeTime(nextHour: number, nextMinute: number): void {
@@ -45,7 +45,7 @@ export function FakeTimePicker({
         selectedIndex={minute}
         onSelect={(index) => changeTime(hour, index)}
       />
-      {!uses24HourClock && (
+      {!is24HourClock && (
         <WheelColumn
           label="AM or PM"
           options={PERIODS}

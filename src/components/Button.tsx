@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 
-const VARIANTS = {
+const COLORS_BY_VARIANT = {
   primary: { text: 'onAccent', fill: 'accent' },
   secondary: tones.accent,
   destructive: tones.error,
@@ -20,7 +20,7 @@ const VARIANTS = {
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof COLORS_BY_VARIANT;
   icon?: IconName;
   isDisabled?: boolean;
 }
@@ -33,7 +33,7 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { text, fill } = VARIANTS[variant];
+  const { text, fill } = COLORS_BY_VARIANT[variant];
   return (
     <PressableScale aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
       <View

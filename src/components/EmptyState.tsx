@@ -23,7 +23,7 @@ export function EmptyState({ dayPhase, title, message, children }: EmptyStatePro
         <Sky
           dayPhase={dayPhase}
           horizonY={0.74}
-          body={{ x: 0.5, y: dayPhase === 'morning' ? 0.68 : 0.38, radius: 34 }}
+          celestialBody={{ x: 0.5, y: dayPhase === 'morning' ? 0.68 : 0.38, radius: 34 }}
         />
       </View>
       <View style={styles.content}>

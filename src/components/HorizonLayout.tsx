@@ -20,11 +20,11 @@ interface HorizonLayoutProps extends Omit<ComponentProps<typeof Sky>, 'horizonY'
 
 /**
  * An always-dark screen whose horizon sits just above `children` at any screen or text size. The
- * coordinates of `body` are fractions of the area above `children`.
+ * coordinates of `celestialBody` are fractions of the area above `children`.
  */
 export function HorizonLayout({
   dayPhase,
-  body,
+  celestialBody,
   skyContent,
   children,
 }: HorizonLayoutProps): ReactElement {
@@ -38,7 +38,7 @@ export function HorizonLayout({
         contentContainerStyle={styles.content}
       >
         <View style={[styles.sky, { paddingTop: insets.top }]}>
-          <Sky dayPhase={dayPhase} horizonY={HORIZON_Y} body={body} />
+          <Sky dayPhase={dayPhase} horizonY={HORIZON_Y} celestialBody={celestialBody} />
           <View style={styles.column}>{skyContent}</View>
         </View>
         <View style={[styles.column, styles.ground, { paddingBottom: insets.bottom + spacing.md }]}>

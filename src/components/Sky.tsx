@@ -24,13 +24,18 @@ interface SkyProps {
   /** The hill line, as a fraction of the parent's height. */
   horizonY: number;
   /** The sun or moon. `x` and `y` are fractions of the parent's size; `radius` is in points. */
-  body?: { x: number; y: number; radius: number; isRising?: boolean };
+  celestialBody?: { x: number; y: number; radius: number; isRising?: boolean };
   /** False for a small sky, where a star beside text reads as punctuation. */
   hasStars?: boolean;
 }
 
 /** Fills its parent with the landscape of `dayPhase`. */
-export function Sky({ dayPhase, horizonY, body, hasStars = true }: SkyProps): ReactElement {
+export function Sky({
+  dayPhase,
+  horizonY,
+  celestialBody,
+  hasStars = true,
+}: SkyProps): ReactElement {
   const { gradient, farHill, nearHill } = skies[dayPhase];
   const stops = GRADIENT_OFFSETS.map((offset, index) => ({
     offset,
@@ -49,12 +54,17 @@ export function Sky({ dayPhase, horizonY, body, hasStars = true }: SkyProps): Re
           </Svg>
         </View>
       </View>
-      {body && (
-        <View style={[styles.bodyAnchor, { left: `${body.x * 100}%`, top: `${body.y * 100}%` }]}>
+      {celestialBody && (
+        <View
+          style={[
+            styles.bodyAnchor,
+            { left: `${celestialBody.x * 100}%`, top: `${celestialBody.y * 100}%` },
+          ]}
+        >
           <CelestialBody
             kind={dayPhase === 'night' ? 'moon' : 'sun'}
-            radius={body.radius}
-            isRising={body.isRising}
+            radius={celestialBody.radius}
+            isRising={celestialBody.isRising}
           />
         </View>
       )}

@@ -20,7 +20,7 @@ export function SkyHeader({ dayPhase, title }: SkyHeaderProps): ReactElement {
         dayPhase={dayPhase}
         hasStars={false}
         horizonY={0.78}
-        body={{ x: 0.84, y: dayPhase === 'morning' ? 0.72 : 0.38, radius: 16 }}
+        celestialBody={{ x: 0.84, y: dayPhase === 'morning' ? 0.72 : 0.38, radius: 16 }}
       />
       <AppText variant="cardTitle" color="onSky" role="heading">
         {title}

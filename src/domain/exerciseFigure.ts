@@ -9,12 +9,12 @@ export const FIGURE_ASPECT_RATIO = 9 / 16;
 const FLOOR_Y = 0.845;
 
 // Segment lengths as fractions of body height.
-const SHIN = 0.245;
-const THIGH = 0.245;
-const TORSO = 0.29;
-const SHOULDER_TO_NOSE = 0.135;
-const UPPER_ARM = 0.17;
-const FOREARM = 0.15;
+const SHIN_LENGTH = 0.245;
+const THIGH_LENGTH = 0.245;
+const TORSO_LENGTH = 0.29;
+const SHOULDER_TO_NOSE_LENGTH = 0.135;
+const UPPER_ARM_LENGTH = 0.17;
+const FOREARM_LENGTH = 0.15;
 const HALF_SHOULDER_WIDTH = 0.105;
 const HALF_HIP_WIDTH = 0.065;
 
@@ -44,7 +44,7 @@ function mapSide(side: Required<BodySide>, mapPoint: (point: Point) => Point): R
 
 function buildFrontView(left: Required<BodySide>): Figure {
   return {
-    nose: { x: 0, y: left.shoulder.y + SHOULDER_TO_NOSE },
+    nose: { x: 0, y: left.shoulder.y + SHOULDER_TO_NOSE_LENGTH },
     left,
     right: mapSide(left, ({ x, y }) => ({ x: -x, y })),
   };
@@ -55,30 +55,33 @@ function buildSquat(depth: number): Figure {
   const ankle = { x: 0.125, y: 0 };
   const knee = extendSegment(
     ankle,
-    SHIN * interpolateValue(1, 0.92, depth),
+    SHIN_LENGTH * interpolateValue(1, 0.92, depth),
     interpolateValue(-6, 15, depth),
   );
-  const hip = { x: HALF_HIP_WIDTH, y: knee.y + THIGH * interpolateValue(0.99, 0.25, depth) };
-  const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO * interpolateValue(1, 0.9, depth) };
+  const hip = { x: HALF_HIP_WIDTH, y: knee.y + THIGH_LENGTH * interpolateValue(0.99, 0.25, depth) };
+  const shoulder = {
+    x: HALF_SHOULDER_WIDTH,
+    y: hip.y + TORSO_LENGTH * interpolateValue(1, 0.9, depth),
+  };
   const elbow = extendSegment(
     shoulder,
-    UPPER_ARM * interpolateValue(1, 0.9, depth),
+    UPPER_ARM_LENGTH * interpolateValue(1, 0.9, depth),
     interpolateValue(160, 150, depth),
   );
-  const wrist = extendSegment(elbow, FOREARM * 0.95, interpolateValue(-62, -72, depth));
+  const wrist = extendSegment(elbow, FOREARM_LENGTH * 0.95, interpolateValue(-62, -72, depth));
   return buildFrontView({ shoulder, elbow, wrist, hip, knee, ankle });
 }
 
 function buildJumpingJack(depth: number): Figure {
   const legDegrees = interpolateValue(-1, 20, depth);
   const jumpHeight = 0.035 * Math.sin(Math.PI * depth);
-  const legHeight = (THIGH + SHIN) * Math.cos(toRadians(legDegrees));
+  const legHeight = (THIGH_LENGTH + SHIN_LENGTH) * Math.cos(toRadians(legDegrees));
   const hip = { x: HALF_HIP_WIDTH, y: jumpHeight + legHeight };
-  const knee = extendSegment(hip, THIGH, 180 - legDegrees);
-  const ankle = extendSegment(knee, SHIN, 180 - legDegrees);
-  const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO };
-  const elbow = extendSegment(shoulder, UPPER_ARM, interpolateValue(166, 38, depth));
-  const wrist = extendSegment(elbow, FOREARM, interpolateValue(174, 2, depth));
+  const knee = extendSegment(hip, THIGH_LENGTH, 180 - legDegrees);
+  const ankle = extendSegment(knee, SHIN_LENGTH, 180 - legDegrees);
+  const shoulder = { x: HALF_SHOULDER_WIDTH, y: hip.y + TORSO_LENGTH };
+  const elbow = extendSegment(shoulder, UPPER_ARM_LENGTH, interpolateValue(166, 38, depth));
+  const wrist = extendSegment(elbow, FOREARM_LENGTH, interpolateValue(174, 2, depth));
   return buildFrontView({ shoulder, elbow, wrist, hip, knee, ankle });
 }
 
@@ -86,23 +89,26 @@ function buildJumpingJack(depth: number): Figure {
 function solveElbow(wrist: Point, shoulder: Point): Point {
   const reach = getDistance(wrist, shoulder);
   const wristRadians = Math.acos(
-    (FOREARM ** 2 + reach ** 2 - UPPER_ARM ** 2) / (2 * FOREARM * reach),
+    (FOREARM_LENGTH ** 2 + reach ** 2 - UPPER_ARM_LENGTH ** 2) / (2 * FOREARM_LENGTH * reach),
   );
   const radians = Math.atan2(shoulder.x - wrist.x, shoulder.y - wrist.y) - wristRadians;
-  return { x: wrist.x + FOREARM * Math.sin(radians), y: wrist.y + FOREARM * Math.cos(radians) };
+  return {
+    x: wrist.x + FOREARM_LENGTH * Math.sin(radians),
+    y: wrist.y + FOREARM_LENGTH * Math.cos(radians),
+  };
 }
 
 function buildPushUp(depth: number): Figure {
   const floorHeight = 0.18;
   const bodyDegrees = interpolateValue(70.5, 79.5, depth);
   const ankle = { x: -0.47, y: floorHeight + 0.055 };
-  const knee = extendSegment(ankle, SHIN, bodyDegrees);
-  const hip = extendSegment(knee, THIGH, bodyDegrees);
-  const shoulder = extendSegment(hip, TORSO, bodyDegrees);
+  const knee = extendSegment(ankle, SHIN_LENGTH, bodyDegrees);
+  const hip = extendSegment(knee, THIGH_LENGTH, bodyDegrees);
+  const shoulder = extendSegment(hip, TORSO_LENGTH, bodyDegrees);
   const wrist = { x: 0.225, y: floorHeight };
   const right = { shoulder, elbow: solveElbow(wrist, shoulder), wrist, hip, knee, ankle };
   return {
-    nose: extendSegment(shoulder, SHOULDER_TO_NOSE, bodyDegrees - 6),
+    nose: extendSegment(shoulder, SHOULDER_TO_NOSE_LENGTH, bodyDegrees - 6),
     left: mapSide(right, ({ x, y }) => ({ x: x + 0.01, y: y + 0.02 })),
     right,
   };

@@ -9,7 +9,7 @@ const MIN_FACE_DOWN_Z = 0.9;
 const FILTER_SAMPLE_COUNT = 9;
 /** In g. Raising a level phone by 10 cm in one second peaks at about 0.06. */
 const MAX_REST_DEVIATION = 0.04;
-/** The rest after which the countdown is reported as started. It counts towards the total. */
+/** The time at rest after which the countdown is reported as started. It counts towards the total. */
 const SETTLE_MS = 500;
 /** For this long after the start, the start haptic shakes the phone, so samples are ignored. */
 const HAPTIC_BLANKING_MS = 400;
@@ -39,19 +39,24 @@ interface RestInterval {
 }
 
 function updateRestInterval(
-  rest: RestInterval | null,
+  restInterval: RestInterval | null,
   sample: AccelerationSample,
 ): RestInterval | null {
-  if (rest?.hasSettled && sample.timestampMs - rest.baseline.timestampMs < HAPTIC_BLANKING_MS) {
-    return rest;
+  if (
+    restInterval?.hasSettled &&
+    sample.timestampMs - restInterval.baseline.timestampMs < HAPTIC_BLANKING_MS
+  ) {
+    return restInterval;
   }
   if (sample.z < MIN_FACE_DOWN_Z) return null;
-  if (rest === null || getDeviation(sample, rest.baseline) > MAX_REST_DEVIATION) {
+  if (restInterval === null || getDeviation(sample, restInterval.baseline) > MAX_REST_DEVIATION) {
     return { startMs: sample.timestampMs, baseline: sample, hasSettled: false };
   }
-  if (rest.hasSettled || sample.timestampMs - rest.startMs < SETTLE_MS) return rest;
+  if (restInterval.hasSettled || sample.timestampMs - restInterval.startMs < SETTLE_MS) {
+    return restInterval;
+  }
   // The first baseline can still contain the end of the movement.
-  return { ...rest, baseline: sample, hasSettled: true };
+  return { ...restInterval, baseline: sample, hasSettled: true };
 }
 
 /**
@@ -60,20 +65,20 @@ function updateRestInterval(
  */
 export function createFaceDownDetector(): (sample: AccelerationSample) => number | null {
   let recentSamples: AccelerationSample[] = [];
-  let rest: RestInterval | null = null;
+  let restInterval: RestInterval | null = null;
 
   return (sample) => {
     const { timestampMs } = sample;
     const gapMs = timestampMs - (recentSamples.at(-1)?.timestampMs ?? timestampMs);
     recentSamples = [...recentSamples, sample].slice(-FILTER_SAMPLE_COUNT);
-    rest =
+    restInterval =
       gapMs > MAX_SAMPLE_GAP_MS
         ? null
-        : updateRestInterval(rest, getMedianSample(recentSamples, timestampMs));
-    if (!rest?.hasSettled) return null;
+        : updateRestInterval(restInterval, getMedianSample(recentSamples, timestampMs));
+    if (!restInterval?.hasSettled) return null;
     return Math.max(
       0,
-      FACE_DOWN_SECONDS - Math.floor((timestampMs - rest.startMs) / MS_PER_SECOND),
+      FACE_DOWN_SECONDS - Math.floor((timestampMs - restInterval.startMs) / MS_PER_SECOND),
     );
   };
 }

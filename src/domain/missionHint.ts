@@ -8,7 +8,7 @@ const MIN_HINT_DURATION_MS = 1200;
 
 interface HintInput {
   isPersonPresent: boolean;
-  isHold: boolean;
+  isHoldMode: boolean;
   repSource: RepSource;
   formIssue: FormIssue | null;
   repsDone: number;
@@ -17,7 +17,7 @@ interface HintInput {
 
 export function selectMissionHint(input: HintInput): MissionHint {
   if (!input.isPersonPresent) return 'personAbsent';
-  if (input.isHold) return 'hold';
+  if (input.isHoldMode) return 'hold';
   if (input.formIssue !== null) return input.formIssue;
   if (input.repsDone === 0) return input.repSource === 'handheld' ? 'startHandheld' : 'start';
   return input.repsDone === input.repTarget - 1 ? 'lastRep' : 'continue';

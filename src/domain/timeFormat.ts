@@ -22,15 +22,15 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-export function getClockTimeParts(time: TimeOfDay, uses24HourClock: boolean): ClockTimeParts {
-  if (uses24HourClock) return { digits: time, period: null };
+export function getClockTimeParts(time: TimeOfDay, is24HourClock: boolean): ClockTimeParts {
+  if (is24HourClock) return { digits: time, period: null };
   const { hour, minute } = parseTimeOfDay(time);
   return { digits: `${hour % 12 || 12}:${padTwoDigits(minute)}`, period: hour < 12 ? 'AM' : 'PM' };
 }
 
 /** Returns "7:00 AM" or "07:00". */
-export function formatClockTime(time: TimeOfDay, uses24HourClock: boolean): string {
-  const { digits, period } = getClockTimeParts(time, uses24HourClock);
+export function formatClockTime(time: TimeOfDay, is24HourClock: boolean): string {
+  const { digits, period } = getClockTimeParts(time, is24HourClock);
   return period === null ? digits : `${digits} ${period}`;
 }
 

@@ -14,7 +14,7 @@ export function useDiscardConfirmation(hasChanges: boolean): (saveChanges: () =>
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldClose =
+    const canClose =
       isSavedRef.current ||
       (await confirmDialog.requestConfirmation({
         title: 'Discard your changes?',
@@ -23,7 +23,7 @@ export function useDiscardConfirmation(hasChanges: boolean): (saveChanges: () =>
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
-    if (shouldClose) navigation.dispatch(data.action);
+    if (canClose) navigation.dispatch(data.action);
   });
 
   return function saveAndClose(saveChanges) {

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '~/components/Icon';
-import { useReminderNavigation } from '~/features/windDown/useReminderNavigation';
+import { useReminderNavigation } from '~/features/windDown/run/useReminderNavigation';
 import { AlarmsScreen } from '~/screens/AlarmsScreen';
 import { BlockerScreen } from '~/screens/BlockerScreen';
 import { HistoryScreen } from '~/screens/HistoryScreen';

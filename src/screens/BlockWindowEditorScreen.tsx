@@ -9,8 +9,8 @@ import { TimePickerCard } from '~/components/TimePickerCard';
 import { WeekdayPicker } from '~/components/WeekdayPicker';
 import { ESCAPE_MINUTES } from '~/domain/escapeUse';
 import { formatClockTime } from '~/domain/timeFormat';
-import { formatWindowLength } from '~/features/blocker/settingsPresentation';
-import { useWindowEditor } from '~/features/blocker/useWindowEditor';
+import { useWindowEditor } from '~/features/blocker/hardBlock/useWindowEditor';
+import { formatWindowLength } from '~/features/blocker/selection/selectionPresentation';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { RootScreenProps } from '~/navigation/routeTypes';
 
@@ -20,7 +20,7 @@ export function BlockWindowEditorScreen({
   navigation,
 }: RootScreenProps<'BlockWindowEditor'>): ReactElement {
   const { draft, draftError, saveError, updateDraft, submitDraft } = useWindowEditor();
-  const { uses24HourClock, firstWeekday } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock, firstWeekday } = useAppStore((state) => state.localeSettings);
   const [timeField, setTimeField] = useState<TimeField>('windowStart');
 
   return (
@@ -35,9 +35,9 @@ export function BlockWindowEditorScreen({
         options={[
           {
             value: 'windowStart',
-            label: `From ${formatClockTime(draft.windowStart, uses24HourClock)}`,
+            label: `From ${formatClockTime(draft.windowStart, is24HourClock)}`,
           },
-          { value: 'windowEnd', label: `To ${formatClockTime(draft.windowEnd, uses24HourClock)}` },
+          { value: 'windowEnd', label: `To ${formatClockTime(draft.windowEnd, is24HourClock)}` },
         ]}
         value={timeField}
         onChange={setTimeField}

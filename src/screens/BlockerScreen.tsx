@@ -6,12 +6,12 @@ import { SegmentedControl } from '~/components/SegmentedControl';
 import type { BlockMode } from '~/domain/blockConfig';
 import { saveBlockConfig } from '~/features/blocker/blockerActions';
 import { areSettingsLocked } from '~/features/blocker/blockStatusPresentation';
-import { EarnSection } from '~/features/blocker/EarnSection';
-import { EnforcementBanner } from '~/features/blocker/EnforcementBanner';
-import { HardBlockSection } from '~/features/blocker/HardBlockSection';
-import { NoAppsSection } from '~/features/blocker/NoAppsSection';
-import { formatSelection } from '~/features/blocker/settingsPresentation';
-import { useAppPicker } from '~/features/blocker/useAppPicker';
+import { EarnSection } from '~/features/blocker/earn/EarnSection';
+import { EnforcementBanner } from '~/features/blocker/enforcement/EnforcementBanner';
+import { HardBlockSection } from '~/features/blocker/hardBlock/HardBlockSection';
+import { NoAppsSection } from '~/features/blocker/selection/NoAppsSection';
+import { formatSelection } from '~/features/blocker/selection/selectionPresentation';
+import { useAppPicker } from '~/features/blocker/selection/useAppPicker';
 import { useBlockStatus } from '~/features/blocker/useBlockStatus';
 import { UnsavedChangesBanner } from '~/features/failures/UnsavedChangesBanner';
 import { useAppContext } from '~/hooks/useAppContext';
@@ -28,7 +28,7 @@ const SECTION_BY_MODE = { earn: EarnSection, hard: HardBlockSection };
 export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactElement {
   const context = useAppContext();
   const { ActivityPicker } = useDeviceViews();
-  const picker = useAppPicker();
+  const appPicker = useAppPicker();
   const status = useBlockStatus();
   const { mode, selectionToken } = status.blockConfig;
   const Section = status.state.kind === 'off' ? NoAppsSection : SECTION_BY_MODE[mode];
@@ -45,13 +45,13 @@ export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactE
   return (
     <>
       {/* The key resets the scroll position, so that a new error is in view. */}
-      <Screen key={picker.error} title="Blocker" subtitle={formatSelection(status.blockConfig)}>
-        {picker.error !== null && (
+      <Screen key={appPicker.error} title="Blocker" subtitle={formatSelection(status.blockConfig)}>
+        {appPicker.error !== null && (
           <Banner
             tone="error"
             title="Choice not saved"
-            message={picker.error}
-            action={{ label: 'Dismiss', onPress: picker.dismissError }}
+            message={appPicker.error}
+            action={{ label: 'Dismiss', onPress: appPicker.dismissError }}
           />
         )}
         <UnsavedChangesBanner />
@@ -63,10 +63,10 @@ export function BlockerScreen({ navigation }: TabScreenProps<'Blocker'>): ReactE
           isDisabled={areSettingsLocked(status)}
           onChange={selectMode}
         />
-        <Section status={status} onChooseApps={picker.openPicker} />
+        <Section status={status} onChooseApps={appPicker.openPicker} />
       </Screen>
-      {picker.isOpen && (
-        <ActivityPicker selectionToken={selectionToken} onClose={picker.submitSelection} />
+      {appPicker.isOpen && (
+        <ActivityPicker selectionToken={selectionToken} onClose={appPicker.submitSelection} />
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { EscapeForm } from '~/features/blocker/EscapeForm';
-import { EscapeNotice } from '~/features/blocker/EscapeNotice';
-import { presentEscapeNotice } from '~/features/blocker/escapePresentation';
+import { EscapeForm } from '~/features/blocker/escape/EscapeForm';
+import { EscapeNotice } from '~/features/blocker/escape/EscapeNotice';
+import { presentEscapeNotice } from '~/features/blocker/escape/escapePresentation';
 import { useBlockStatus } from '~/features/blocker/useBlockStatus';
 import type { RootScreenProps } from '~/navigation/routeTypes';
 

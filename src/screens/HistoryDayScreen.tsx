@@ -22,16 +22,16 @@ export function HistoryDayScreen({
   navigation,
   route,
 }: RootScreenProps<'HistoryDay'>): ReactElement {
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const day = getHistoryDay(useHistoryRecords(), route.params.date);
-  const night = presentNight(day, uses24HourClock);
+  const night = presentNight(day, is24HourClock);
 
   return (
     <Screen {...presentDayHeader(day.date)} onBack={navigation.goBack}>
       <ListGroup>
         <SkyHeader dayPhase="morning" title="Morning" />
         {day.wakeEvents.map((event) => {
-          const { status, title, label } = presentWakeEvent(event, uses24HourClock);
+          const { status, title, label } = presentWakeEvent(event, is24HourClock);
           return (
             <RecordRow
               key={event.id}
@@ -60,7 +60,7 @@ export function HistoryDayScreen({
           <RecordRow
             key={escapeUse.id}
             symbol={<Icon name="lock-open" color="morning" />}
-            title={formatEscapeTitle(escapeUse, uses24HourClock)}
+            title={formatEscapeTitle(escapeUse, is24HourClock)}
             detail={escapeUse.reason}
           />
         ))}

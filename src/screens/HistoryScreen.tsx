@@ -20,7 +20,7 @@ import type { TabScreenProps } from '~/navigation/routeTypes';
 import { columnStyle, spacing } from '~/theme/tokens';
 
 export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const hasAlarms = useAppStore((state) => state.alarms.length > 0);
   const today = toLocalDate(useNow());
   const summary = useWeekSummary(today);
@@ -63,14 +63,14 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
               subtitle="Last 7 days"
               action={<MoodBadge mood={summary.mood} />}
             />
-            <WeekSummaryCard {...presentWeek(summary, today, uses24HourClock)} />
+            <WeekSummaryCard {...presentWeek(summary, today, is24HourClock)} />
           </View>
         }
         renderItem={({ item, index }) => (
           <HistoryDayRow
             day={item}
             today={today}
-            uses24HourClock={uses24HourClock}
+            is24HourClock={is24HourClock}
             isFirst={index === 0}
             isLast={index === days.length - 1}
           />

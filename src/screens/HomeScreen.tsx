@@ -14,7 +14,7 @@ import { EraseFailureBanner } from '~/features/settings/EraseFailureBanner';
 import { SourcesCard } from '~/features/sources/SourcesCard';
 import { SkipNotice } from '~/features/wake/SkipNotice';
 import { StreakCard } from '~/features/wake/StreakCard';
-import { WindDownCard } from '~/features/windDown/WindDownCard';
+import { WindDownCard } from '~/features/windDown/tonight/WindDownCard';
 import { useNow } from '~/hooks/useNow';
 import type { TabScreenProps } from '~/navigation/routeTypes';
 

@@ -50,7 +50,7 @@ export function OnboardingScreen(): ReactElement {
       <View collapsable={false} style={styles.screen}>
         <HorizonLayout
           dayPhase={dayPhase}
-          body={celestialBody}
+          celestialBody={celestialBody}
           skyContent={
             <OnboardingToolbar
               onBack={stepIndex > 0 ? showPreviousStep : undefined}

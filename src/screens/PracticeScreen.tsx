@@ -24,7 +24,10 @@ export function PracticeScreen({ navigation, route }: RootScreenProps<'Practice'
     );
   }
   return (
-    <HorizonLayout dayPhase="morning" body={{ x: 0.5, y: 0.82, radius: 72, isRising: true }}>
+    <HorizonLayout
+      dayPhase="morning"
+      celestialBody={{ x: 0.5, y: 0.82, radius: 72, isRising: true }}
+    >
       <AppText variant="title" role="heading" isCentered>
         That would stop it
       </AppText>

@@ -15,9 +15,9 @@ import { selectActiveWakeEvent } from '~/state/selectors';
 export function WakeMissionScreen(): ReactElement | null {
   const context = useAppContext();
   const event = useAppStore(selectActiveWakeEvent);
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const reduceAlarmVolume = useReduceAlarmVolume();
-  const time = formatClockTime(toTimeOfDay(useNow()), uses24HourClock);
+  const time = formatClockTime(toTimeOfDay(useNow()), is24HourClock);
   if (event === null) return null;
 
   function handleProgress(attempt: MissionAttempt): void {

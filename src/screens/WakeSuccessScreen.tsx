@@ -16,7 +16,7 @@ export function WakeSuccessScreen(): ReactElement | null {
   const { store } = useAppContext();
   const event = useAppStore((state) => state.completedWakeEvent);
   const wakeEvents = useAppStore((state) => state.wakeEvents);
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const streak = useAppStore(selectStreak);
   const now = useNow();
   if (event === null) return null;
@@ -24,13 +24,13 @@ export function WakeSuccessScreen(): ReactElement | null {
   return (
     <HorizonLayout
       dayPhase="morning"
-      body={{ x: 0.5, y: 0.82, radius: 72, isRising: true }}
+      celestialBody={{ x: 0.5, y: 0.82, radius: 72, isRising: true }}
       skyContent={
         <ResultHeadline title="You’re up" value={formatNumber(streak.current)} unit="day streak" />
       }
     >
       <AppText color="onSky" isCentered>
-        {formatCompletion(event, uses24HourClock)}
+        {formatCompletion(event, is24HourClock)}
       </AppText>
       {streak.current === 0 && (
         <AppText variant="secondary" color="onSkyMuted" isCentered>

@@ -8,11 +8,11 @@ import { ListRow } from '~/components/ListRow';
 import { SectionLabel } from '~/components/SectionLabel';
 import { TimePickerCard } from '~/components/TimePickerCard';
 import { Toggle } from '~/components/Toggle';
-import { CodeRegistration } from '~/features/windDown/CodeRegistration';
-import { ProofPicker } from '~/features/windDown/ProofPicker';
 import { ResearchNote } from '~/features/windDown/ResearchNote';
-import { StepListEditor } from '~/features/windDown/StepListEditor';
-import { useWindDownEditor } from '~/features/windDown/useWindDownEditor';
+import { CodeRegistration } from '~/features/windDown/setup/CodeRegistration';
+import { ProofPicker } from '~/features/windDown/setup/ProofPicker';
+import { StepListEditor } from '~/features/windDown/setup/StepListEditor';
+import { useWindDownEditor } from '~/features/windDown/setup/useWindDownEditor';
 import type { RootScreenProps } from '~/navigation/routeTypes';
 import { spacing } from '~/theme/tokens';
 

@@ -1,5 +1,5 @@
 export interface LocaleSettings {
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   /** 0 is Sunday. */
   firstWeekday: number;
 }

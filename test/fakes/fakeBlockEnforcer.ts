@@ -18,19 +18,19 @@ export function createFakeBlockEnforcer(
   permissions: FakePermissions,
 ): FakeBlockEnforcer {
   const usageEmitter = createEmitter();
-  const center = createFakeActivityCenter(clock, () => enforcer.isShieldActive());
+  const activityCenter = createFakeActivityCenter(clock, () => enforcer.isShieldActive());
   const reportTimesByMonitorId = new Map<string, Map<number, Date>>();
   let isShieldActive = false;
   let shieldContent: ShieldContent | null = null;
 
   function removeRestrictions(): void {
-    center.controls.dropMonitors();
+    activityCenter.controls.dropMonitors();
     isShieldActive = false;
   }
 
   function updateSystemState(): void {
     if (permissions.statuses.screenTime !== 'granted') removeRestrictions();
-    center.deliverDueCallbacks();
+    activityCenter.deliverDueCallbacks();
   }
 
   function beginWrite(methodName: keyof BlockEnforcer): void {
@@ -47,7 +47,7 @@ export function createFakeBlockEnforcer(
   }
 
   const enforcer: FakeBlockEnforcer = {
-    ...center.controls,
+    ...activityCenter.controls,
     selectionToken: null,
     isFailing: false,
 
@@ -87,13 +87,13 @@ export function createFakeBlockEnforcer(
 
     listMonitorIds() {
       updateSystemState();
-      return center.listNames();
+      return activityCenter.listNames();
     },
     async startMonitor({ id, schedule, startActions, endActions, thresholds }) {
       beginWrite('startMonitor');
       const reportTimes = new Map<number, Date>();
       reportTimesByMonitorId.set(id, reportTimes);
-      await center.startActivity(id, {
+      await activityCenter.startActivity(id, {
         schedule,
         onStart: () => runActions(startActions),
         onEnd: () => runActions(endActions),
@@ -109,7 +109,7 @@ export function createFakeBlockEnforcer(
     },
     async stopMonitor(monitorId) {
       beginWrite('stopMonitor');
-      center.stopActivity(monitorId);
+      activityCenter.stopActivity(monitorId);
       reportTimesByMonitorId.delete(monitorId);
     },
 

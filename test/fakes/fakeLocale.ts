@@ -5,6 +5,6 @@ export interface FakeLocale extends Locale {
 }
 
 export function createFakeLocale(overrides: Partial<LocaleSettings> = {}): FakeLocale {
-  const settings = { uses24HourClock: false, firstWeekday: 1, ...overrides };
+  const settings = { is24HourClock: false, firstWeekday: 1, ...overrides };
   return { settings, getSettings: () => ({ ...settings }) };
 }

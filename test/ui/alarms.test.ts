@@ -188,7 +188,7 @@ describe('list', () => {
       buildAlarm({ id: 'alarm-2', time: '12:30', weekdays: [4] }),
     ]);
 
-    Object.assign(services.locale.settings, { uses24HourClock: true, firstWeekday: 0 });
+    Object.assign(services.locale.settings, { is24HourClock: true, firstWeekday: 0 });
     await runAndFlush(() => services.appLifecycle.setState('active'));
 
     expect(screen.getByLabelText('Work, 00:30, Thu, 15 squats')).toBeOnTheScreen();

@@ -6,11 +6,11 @@ import { buildEscapeUse, buildLedgerEntry } from '~test/builders/blockerBuilders
 import { openTab, pressControl, typeText } from './renderApp';
 import { chooseApps, renderBlocker } from './renderBlocker';
 
-const DENIED = { permissions: { screenTime: 'denied' } };
+const SCREEN_TIME_DENIED = { permissions: { screenTime: 'denied' } };
 
 describe('permission', () => {
   it('acceptance 11: shows the "Not enforced" banner if Screen Time is denied', async () => {
-    await renderBlocker(DENIED);
+    await renderBlocker(SCREEN_TIME_DENIED);
 
     expect(screen.getByRole('alert', { name: /^Not enforced/ })).toBeOnTheScreen();
     expect(screen.queryByText('Apps shielded')).toBeNull();
@@ -18,7 +18,7 @@ describe('permission', () => {
 
   it('saves settings without the permission, even inside a window', async () => {
     const { store } = await renderBlocker({
-      ...DENIED,
+      ...SCREEN_TIME_DENIED,
       now: '2027-01-11T23:00',
       config: { mode: 'hard' },
     });
@@ -29,7 +29,7 @@ describe('permission', () => {
   });
 
   it('prompts again from the banner, and enforces once granted', async () => {
-    const { blockEnforcer } = await renderBlocker(DENIED);
+    const { blockEnforcer } = await renderBlocker(SCREEN_TIME_DENIED);
 
     await pressControl('Allow Screen Time');
 
@@ -105,7 +105,7 @@ describe('Home card', () => {
     ['Off. No apps chosen', { config: DEFAULT_BLOCK_CONFIG }],
     ['00:00. Left · apps shielded', {}],
     ['09:00. Left · apps open', { data: { earnLedger: [buildLedgerEntry(9)] } }],
-    ['00:00. Not enforced', DENIED],
+    ['00:00. Not enforced', SCREEN_TIME_DENIED],
     ['10:00 PM. Next block · Monday', { config, now: '2027-01-16T12:00' }],
     ['7:00 AM. Shielded until then', { config, now: '2027-01-11T23:00' }],
     [

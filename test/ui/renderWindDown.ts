@@ -5,7 +5,7 @@ import { buildWindDown } from '~test/builders/windDownBuilders';
 import { openTab, pressControl, renderApp, runAndFlush } from './renderApp';
 
 /** Opens the Wind-down tab on Monday 11 January 2027 at 22:00, unless `options.now` is set. */
-export async function openWindDownTab(overrides = {}, options = {}) {
+export async function renderWindDown(overrides = {}, options = {}) {
   const data = { windDown: buildWindDown(overrides), ...options.data };
   const app = await renderApp({ now: '2027-01-11T22:00:00', ...options, data });
   await openTab('Wind-down');
@@ -13,7 +13,7 @@ export async function openWindDownTab(overrides = {}, options = {}) {
 }
 
 export async function openRun(overrides = {}, options = {}) {
-  const app = await openWindDownTab(overrides, options);
+  const app = await renderWindDown(overrides, options);
   await pressControl('Start wind-down');
   return app;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, runAndFlush } from './renderApp';
-import { openRun, openWindDownTab, scanCode } from './renderWindDown';
+import { openRun, renderWindDown, scanCode } from './renderWindDown';
 
 const RECORDED_TEXT = 'Monday night recorded';
 
@@ -27,7 +27,7 @@ describe('charger', () => {
   });
 
   it('passes if the phone is already charging', async () => {
-    const { services } = await openWindDownTab({ steps: [] });
+    const { services } = await renderWindDown({ steps: [] });
     services.battery.hasCharger = true;
 
     await pressControl('Start wind-down');
@@ -57,7 +57,7 @@ describe('charger', () => {
   });
 
   it('offers face down at once if the battery cannot be read', async () => {
-    const { services } = await openWindDownTab({ steps: [] });
+    const { services } = await renderWindDown({ steps: [] });
     services.battery.isPluggedIn = () => Promise.reject(new Error('unavailable'));
 
     await pressControl('Start wind-down');

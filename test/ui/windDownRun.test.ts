@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAlarm } from '~test/builders/alarmBuilders';
 
 import { pressControl, renderAppOn, runAndFlush } from './renderApp';
-import { openRun, openWindDownTab } from './renderWindDown';
+import { openRun, renderWindDown } from './renderWindDown';
 
 async function openGoodNight(alarms, options = {}) {
   const app = await openRun({ steps: [] }, { ...options, data: { alarms } });
@@ -74,10 +74,7 @@ describe('steps', () => {
   });
 
   it('labels a practice run and records nothing', async () => {
-    const { services, store } = await openWindDownTab(
-      { steps: [] },
-      { now: '2027-01-11T12:00:00' },
-    );
+    const { services, store } = await renderWindDown({ steps: [] }, { now: '2027-01-11T12:00:00' });
     await pressControl('Try a practice run');
     expect(screen.getByText('Practice')).toBeOnTheScreen();
 
@@ -109,7 +106,7 @@ describe('steps', () => {
 
 describe('reminder tap', () => {
   it('opens the run', async () => {
-    const { services } = await openWindDownTab();
+    const { services } = await renderWindDown();
 
     await runAndFlush(services.reminders.tapReminder);
 
@@ -159,10 +156,10 @@ describe('good night', () => {
   it.each([
     [{ alarms: 'denied', notifications: 'denied' }, 'An alarm isn’t scheduled', 'Allow alarms'],
     [{ camera: 'denied' }, 'Missions need the camera', 'Allow camera'],
-  ])('with permissions %j, shows "%s" and its fix', async (permissions, title, fixLabel) => {
+  ])('with permissions %j, shows "%s" and its fix', async (permissions, title, actionLabel) => {
     const { services } = await openGoodNight([buildEveningAlarm()], { permissions });
 
-    await pressControl(fixLabel);
+    await pressControl(actionLabel);
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(services.permissions.openSettingsCount).toBe(1);

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl, runAndFlush, typeText } from './renderApp';
-import { openWindDownTab, scanCode } from './renderWindDown';
+import { renderWindDown, scanCode } from './renderWindDown';
 
-const READY_STEPS = [
+const DEFAULT_STEPS = [
   { text: 'Dim the lights', minutes: 2 },
   { text: 'Write tomorrow’s list', minutes: 5 },
   { text: 'Lay out your clothes', minutes: 3 },
 ];
 
 async function openSetup(overrides = {}, options = {}) {
-  const app = await openWindDownTab(overrides, options);
+  const app = await renderWindDown(overrides, options);
   await pressControl('Edit wind-down');
   return app;
 }
@@ -24,14 +24,14 @@ async function openCodeRegistration(options = {}) {
 
 describe('saving', () => {
   it('sets up the ready routine at the picked time', async () => {
-    const { store } = await openWindDownTab({}, { data: { windDown: null } });
+    const { store } = await renderWindDown({}, { data: { windDown: null } });
     await pressControl('Set up wind-down');
     await runAndFlush(() => fireEvent(screen.getByTestId('TimePicker'), 'change', '23:15'));
 
     await pressControl('Save');
 
     expect(screen.getByLabelText('Tonight at 11:15 PM. In 1 h 15 min')).toBeOnTheScreen();
-    expect(store.getState().windDown.steps).toEqual(READY_STEPS);
+    expect(store.getState().windDown.steps).toEqual(DEFAULT_STEPS);
   });
 
   it('offers the ready routine when there are no steps', async () => {
@@ -40,7 +40,7 @@ describe('saving', () => {
 
     await pressControl('Save');
 
-    expect(store.getState().windDown.steps).toEqual(READY_STEPS);
+    expect(store.getState().windDown.steps).toEqual(DEFAULT_STEPS);
   });
 
   it('adds a step with normalized text and localized digits', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildWindDown } from '~test/builders/windDownBuilders';
 
 import { pressControl, renderApp } from './renderApp';
-import { openRun, openWindDownTab } from './renderWindDown';
+import { openRun, renderWindDown } from './renderWindDown';
 
 describe('Home card', () => {
   it.each([
@@ -27,7 +27,7 @@ describe('Home card', () => {
 
 describe('tab', () => {
   it('shows the plan', async () => {
-    await openWindDownTab();
+    await renderWindDown();
 
     expect(screen.getByLabelText('Tonight at 10:30 PM. In 30 min')).toBeOnTheScreen();
     expect(screen.getByText('2 steps · 7 min')).toBeOnTheScreen();
@@ -35,14 +35,14 @@ describe('tab', () => {
   });
 
   it('offers only practice before the night opens', async () => {
-    await openWindDownTab({}, { now: '2027-01-11T12:00:00' });
+    await renderWindDown({}, { now: '2027-01-11T12:00:00' });
 
     expect(screen.getByText('A wind-down counts from 6:30 PM.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Start wind-down')).toBeNull();
   });
 
   it('says that last night was missed', async () => {
-    await openWindDownTab({}, { now: '2027-01-12T08:00:00' });
+    await renderWindDown({}, { now: '2027-01-12T08:00:00' });
 
     expect(screen.getByText('Last night was missed')).toBeOnTheScreen();
   });
@@ -61,7 +61,7 @@ describe('tab', () => {
   });
 
   it('enables a disabled wind-down', async () => {
-    const { services } = await openWindDownTab({ enabled: false });
+    const { services } = await renderWindDown({ enabled: false });
 
     await pressControl('Turn on wind-down');
 
@@ -69,7 +69,7 @@ describe('tab', () => {
   });
 
   it('opens the source of its research figure', async () => {
-    await openWindDownTab();
+    await renderWindDown();
 
     await pressControl(/^Source: He/, 'link');
 
@@ -79,7 +79,7 @@ describe('tab', () => {
 
 describe('reminder notice', () => {
   it('opens Settings if notifications are denied', async () => {
-    const { services } = await openWindDownTab({}, { permissions: { notifications: 'denied' } });
+    const { services } = await renderWindDown({}, { permissions: { notifications: 'denied' } });
 
     await pressControl('Allow notifications');
 
@@ -88,7 +88,7 @@ describe('reminder notice', () => {
   });
 
   it('shows if the system refuses the reminder', async () => {
-    const { services } = await openWindDownTab({ enabled: false });
+    const { services } = await renderWindDown({ enabled: false });
     services.reminders.schedule = () => Promise.reject(new Error('refused'));
 
     await pressControl('Turn on wind-down');

@@ -39,8 +39,8 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const row = presentAlarmRow(alarm, localeSettings);
   const issue = alarm.refusalReason === null ? null : getRefusalIssue(alarm.refusalReason, 1);
-  const willRing = alarm.enabled && issue === null;
-  const tone = willRing ? 'morning' : 'neutral';
+  const canRing = alarm.enabled && issue === null;
+  const tone = canRing ? 'morning' : 'neutral';
 
   async function requestDeletion(): Promise<void> {
     if (await confirmAlarmDeletion(context, alarm)) await deleteAlarm(context, alarm.id);
@@ -66,7 +66,7 @@ export function AlarmRow({ alarm, onEdit }: AlarmRowProps): ReactElement {
               <ClockTime
                 parts={row.timeParts}
                 variant="displaySmall"
-                color={willRing ? 'text' : 'textMuted'}
+                color={canRing ? 'text' : 'textMuted'}
               />
             </View>
             <View style={styles.details}>

@@ -18,7 +18,7 @@ import { radii, spacing } from '~/theme/tokens';
 import { presentNextAlarm } from './alarmPresentation';
 
 const MORNING_SKY = (
-  <Sky dayPhase="morning" horizonY={0.7} body={{ x: 0.8, y: 0.68, radius: 30 }} />
+  <Sky dayPhase="morning" horizonY={0.7} celestialBody={{ x: 0.8, y: 0.68, radius: 30 }} />
 );
 
 export function NextAlarmCard(): ReactElement {
@@ -26,9 +26,9 @@ export function NextAlarmCard(): ReactElement {
   const alarms = useAppStore((state) => state.alarms);
   const localeSettings = useAppStore((state) => state.localeSettings);
   const cardStyle = [styles.card, useIsLargeText() && styles.tallCard];
-  const next = presentNextAlarm(alarms, useNow(), localeSettings);
+  const nextAlarm = presentNextAlarm(alarms, useNow(), localeSettings);
 
-  if (next === null) {
+  if (nextAlarm === null) {
     return (
       <View style={[cardStyle, styles.emptyCard]}>
         {MORNING_SKY}
@@ -54,26 +54,28 @@ export function NextAlarmCard(): ReactElement {
 
   return (
     <PressableScale
-      aria-label={`Next alarm: ${next.day} at ${next.time}, ${next.mission}, ${next.status}`}
+      aria-label={`Next alarm: ${nextAlarm.day} at ${nextAlarm.time}, ${nextAlarm.mission}, ${nextAlarm.status}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Alarms' })}
       style={cardStyle}
     >
       {MORNING_SKY}
       <View>
-        <AppText variant="overline" color="onSkyMuted">{`Next alarm · ${next.day}`}</AppText>
-        <ClockTime parts={next.timeParts} variant="display" color="onSky" />
+        <AppText variant="overline" color="onSkyMuted">{`Next alarm · ${nextAlarm.day}`}</AppText>
+        <ClockTime parts={nextAlarm.timeParts} variant="display" color="onSky" />
       </View>
       <View style={styles.footer}>
         <View style={styles.detail}>
-          <MissionGlyph missionType={next.alarm.missionType} size={20} color="onSky" />
+          <MissionGlyph missionType={nextAlarm.alarm.missionType} size={20} color="onSky" />
           <AppText variant="secondaryStrong" color="onSky">
-            {next.mission}
+            {nextAlarm.mission}
           </AppText>
         </View>
         <View style={styles.detail}>
-          {next.alarm.refusalReason !== null && <Icon name="warning" size={16} color="sunlight" />}
+          {nextAlarm.alarm.refusalReason !== null && (
+            <Icon name="warning" size={16} color="sunlight" />
+          )}
           <AppText variant="secondary" color="onSky">
-            {next.status}
+            {nextAlarm.status}
           </AppText>
         </View>
       </View>

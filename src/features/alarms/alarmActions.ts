@@ -60,11 +60,13 @@ export async function saveAlarm(
 export async function setAlarmEnabled(
   context: AppContext,
   alarmId: string,
-  enabled: boolean,
+  isEnabled: boolean,
 ): Promise<void> {
   await updateAlarms(context, (alarms) =>
     alarms.map((alarm) =>
-      alarm.id === alarmId ? { ...alarm, ...getUnscheduledFields(context), enabled } : alarm,
+      alarm.id === alarmId
+        ? { ...alarm, ...getUnscheduledFields(context), enabled: isEnabled }
+        : alarm,
     ),
   );
 }

@@ -29,12 +29,12 @@ interface AlarmRowPresentation {
 
 export function presentAlarmRow(
   alarm: Alarm,
-  { uses24HourClock, firstWeekday }: LocaleSettings,
+  { is24HourClock, firstWeekday }: LocaleSettings,
 ): AlarmRowPresentation {
   return {
     label: alarm.label === '' ? 'Alarm' : alarm.label,
-    timeParts: getClockTimeParts(alarm.time, uses24HourClock),
-    time: formatClockTime(alarm.time, uses24HourClock),
+    timeParts: getClockTimeParts(alarm.time, is24HourClock),
+    time: formatClockTime(alarm.time, is24HourClock),
     mission: formatMission(alarm),
     weekdays: formatWeekdays(alarm.weekdays, firstWeekday),
     refusal: alarm.refusalReason === null ? null : REFUSAL_SUMMARIES[alarm.refusalReason],
@@ -54,7 +54,7 @@ interface NextAlarmPresentation {
 export function presentNextAlarm(
   alarms: readonly Alarm[],
   now: Date,
-  { uses24HourClock }: LocaleSettings,
+  { is24HourClock }: LocaleSettings,
 ): NextAlarmPresentation | null {
   const nearest = findNearestOccurrence(alarms, now);
   if (nearest === null) return null;
@@ -64,8 +64,8 @@ export function presentNextAlarm(
   return {
     alarm,
     day: formatUpcomingDay(fireAt, now),
-    timeParts: getClockTimeParts(fireTime, uses24HourClock),
-    time: formatClockTime(fireTime, uses24HourClock),
+    timeParts: getClockTimeParts(fireTime, is24HourClock),
+    time: formatClockTime(fireTime, is24HourClock),
     mission: formatMission(alarm),
     status: alarm.refusalReason === null ? `in ${formatTimeUntil(fireAt, now)}` : 'Not scheduled',
   };

@@ -23,7 +23,7 @@ export interface BlockStatus extends BlockRecords {
   state: BlockState;
   usageSession: UsageSession | null;
   enforcement: Enforcement;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   now: Date;
 }
 
@@ -68,8 +68,8 @@ export function presentStatusBadge({ state, enforcement }: BlockStatus): StatusB
   return BADGES[enforcement === 'enforced' ? state.kind : enforcement];
 }
 
-export function formatStatusTime(date: Date, { uses24HourClock }: BlockStatus): string {
-  return formatClockTime(toTimeOfDay(date), uses24HourClock);
+export function formatStatusTime(date: Date, { is24HourClock }: BlockStatus): string {
+  return formatClockTime(toTimeOfDay(date), is24HourClock);
 }
 
 function formatRingDuration(target: Date, now: Date): string {

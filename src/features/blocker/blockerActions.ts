@@ -31,7 +31,7 @@ export async function confirmBlockChanges(
   const { blockConfig, localeSettings } = context.store.getState();
   const endTime = formatClockTime(
     changes.windowEnd ?? blockConfig.windowEnd,
-    localeSettings.uses24HourClock,
+    localeSettings.is24HourClock,
   );
   return context.services.confirmDialog.requestConfirmation({
     title: 'Start blocking now?',

@@ -15,7 +15,7 @@ export function useBlockStatus(): BlockStatus {
   const records = useAppStore(useShallow(selectBlockRecords));
   const usageSession = useAppStore((state) => state.usageSession);
   const enforcement = useAppStore(selectEnforcement);
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const currentMinute = useNow();
   const lastEscapeUse = records.escapeUses.at(-1);
   const isEscapeRecent =
@@ -26,7 +26,7 @@ export function useBlockStatus(): BlockStatus {
     state: getBlockState(records, now),
     usageSession,
     enforcement,
-    uses24HourClock,
+    is24HourClock,
     now,
   };
 }

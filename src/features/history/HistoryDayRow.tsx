@@ -18,7 +18,7 @@ import { OutcomeBadge } from './OutcomeBadge';
 interface HistoryDayRowProps {
   day: HistoryDay;
   today: LocalDate;
-  uses24HourClock: boolean;
+  is24HourClock: boolean;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -26,7 +26,7 @@ interface HistoryDayRowProps {
 export const HistoryDayRow = memo(function HistoryDayRow({
   day,
   today,
-  uses24HourClock,
+  is24HourClock,
   isFirst,
   isLast,
 }: HistoryDayRowProps): ReactElement {
@@ -35,7 +35,7 @@ export const HistoryDayRow = memo(function HistoryDayRow({
   const { title, morning, night, minutes, escapes, accessibilityLabel } = presentDay(
     day,
     today,
-    uses24HourClock,
+    is24HourClock,
   );
   return (
     <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>

@@ -31,8 +31,8 @@ export interface DayPresentation {
   accessibilityLabel: string;
 }
 
-function formatRecordedTime(dateTime: DateTime, uses24HourClock: boolean): string {
-  return formatClockTime(getRecordedTime(dateTime), uses24HourClock);
+function formatRecordedTime(dateTime: DateTime, is24HourClock: boolean): string {
+  return formatClockTime(getRecordedTime(dateTime), is24HourClock);
 }
 
 /** Returns "Today", "Yesterday" or "Tue 12 Jan", with the year if it differs from that of `today`. */
@@ -47,7 +47,7 @@ function formatDayTitle(date: LocalDate, today: LocalDate): string {
 
 function presentMorning(
   { wakeEvents, morningOutcome }: HistoryDay,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): OutcomePresentation {
   const [firstEvent] = wakeEvents;
   if (firstEvent === undefined) return { status: 'none', label: 'No alarm' };
@@ -55,7 +55,7 @@ function presentMorning(
     const completedAt = firstEvent.completedAt ?? firstEvent.scheduledAt;
     return {
       status: 'completed',
-      label: `Up at ${formatRecordedTime(completedAt, uses24HourClock)}`,
+      label: `Up at ${formatRecordedTime(completedAt, is24HourClock)}`,
     };
   }
   if (wakeEvents.length === 1) return { status: 'failed', label: 'Skipped' };
@@ -65,15 +65,14 @@ function presentMorning(
 
 export function presentNight(
   { nightEvent }: HistoryDay,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): OutcomePresentation {
   if (nightEvent === null) return { status: 'none', label: 'Nothing recorded' };
   if (nightEvent.outcome === 'missed') return { status: 'failed', label: 'Missed' };
   const { completedAt } = nightEvent;
   return {
     status: 'completed',
-    label:
-      completedAt === null ? 'Done' : `Done ${formatRecordedTime(completedAt, uses24HourClock)}`,
+    label: completedAt === null ? 'Done' : `Done ${formatRecordedTime(completedAt, is24HourClock)}`,
   };
 }
 
@@ -86,11 +85,11 @@ export function formatMinutes({ ledgerTotals }: HistoryDay): string | null {
 export function presentDay(
   day: HistoryDay,
   today: LocalDate,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): DayPresentation {
   const title = formatDayTitle(day.date, today);
-  const morning = presentMorning(day, uses24HourClock);
-  const night = presentNight(day, uses24HourClock);
+  const morning = presentMorning(day, is24HourClock);
+  const night = presentNight(day, is24HourClock);
   const minutes = formatMinutes(day);
   const escapes = day.escapeUses.length > 0 ? formatCount(day.escapeUses.length, 'escape') : null;
   const accessibilityLabel = [
@@ -117,14 +116,14 @@ function formatSkippedMission(event: WakeEvent): string {
 
 export function presentWakeEvent(
   event: WakeEvent,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): OutcomePresentation & { title: string } {
-  const title = `${formatRecordedTime(event.scheduledAt, uses24HourClock)} · ${event.label || 'Alarm'}`;
+  const title = `${formatRecordedTime(event.scheduledAt, is24HourClock)} · ${event.label || 'Alarm'}`;
   return event.outcome === 'completed'
-    ? { title, status: 'completed', label: formatCompletion(event, uses24HourClock) }
+    ? { title, status: 'completed', label: formatCompletion(event, is24HourClock) }
     : { title, status: 'failed', label: formatSkippedMission(event) };
 }
 
-export function formatEscapeTitle({ at }: EscapeUse, uses24HourClock: boolean): string {
-  return `${formatRecordedTime(at, uses24HourClock)} · Escape hatch`;
+export function formatEscapeTitle({ at }: EscapeUse, is24HourClock: boolean): string {
+  return `${formatRecordedTime(at, is24HourClock)} · Escape hatch`;
 }

@@ -34,9 +34,9 @@ function formatEventCounts({ completedCount, scheduledCount }: EventCounts): str
   return scheduledCount === 0 ? null : `${completedCount} of ${scheduledCount}`;
 }
 
-function presentColumn(day: HistoryDay, today: LocalDate, uses24HourClock: boolean): ChartColumn {
+function presentColumn(day: HistoryDay, today: LocalDate, is24HourClock: boolean): ChartColumn {
   return {
-    ...presentDay(day, today, uses24HourClock),
+    ...presentDay(day, today, is24HourClock),
     weekdayInitial: getWeekdayInitial(parseISO(day.date).getDay()),
     isToday: day.date === today,
     earnedMinutes: toWholeMinutes(day.ledgerTotals?.earnedSeconds ?? 0),
@@ -47,9 +47,9 @@ function presentColumn(day: HistoryDay, today: LocalDate, uses24HourClock: boole
 export function presentWeek(
   { days, wakeCounts, nightCounts, spentSeconds }: WeekSummary,
   today: LocalDate,
-  uses24HourClock: boolean,
+  is24HourClock: boolean,
 ): WeekPresentation {
-  const columns = days.map((day) => presentColumn(day, today, uses24HourClock));
+  const columns = days.map((day) => presentColumn(day, today, is24HourClock));
   const maxMinutes = Math.max(
     ...columns.flatMap((column) => [column.earnedMinutes, column.spentMinutes]),
   );

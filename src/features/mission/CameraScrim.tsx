@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { VerticalGradient } from '~/components/VerticalGradient';
 import { palettes } from '~/theme/colors';
 
-const STOPS = [
+const GRADIENT_STOPS = [
   { offset: 0, stopOpacity: 0.92 },
   { offset: 0.42, stopOpacity: 0.6 },
   { offset: 0.55, stopOpacity: 0.25 },
@@ -14,5 +14,5 @@ const STOPS = [
 
 /** Darkens the preview behind the counter and the hint, so both stay readable in a bright room. */
 export function CameraScrim(): ReactElement {
-  return <VerticalGradient stops={STOPS} />;
+  return <VerticalGradient stops={GRADIENT_STOPS} />;
 }

@@ -50,10 +50,10 @@ export function ExerciseMission({
   const [session] = useState(() =>
     createExerciseSession(services, exercise, repTarget, initialRepsDone),
   );
-  const { isHold, repsDone, heldSeconds, hint } = useStore(session.store);
+  const { isHoldMode, repsDone, heldSeconds, hint } = useStore(session.store);
   const isCameraRunning = camera.handle !== null;
   const isMotionPermitted = motionPermission !== 'denied' && motionPermission !== 'unavailable';
-  const isCoachVisible = !isHold && COACHED_HINTS.includes(hint);
+  const isCoachVisible = !isHoldMode && COACHED_HINTS.includes(hint);
   const hasStalled = useHasStalled(isCameraRunning, repsDone + heldSeconds);
 
   const handleStateChange = useEffectEvent((state: ExerciseState, previous: ExerciseState) => {
@@ -63,7 +63,7 @@ export function ExerciseMission({
       services.soundPlayer.playEffect('tick');
     }
     if (isExerciseComplete(state, repTarget)) {
-      onComplete(state.isHold ? 0 : state.repsDone);
+      onComplete(state.isHoldMode ? 0 : state.repsDone);
     } else if (hasNewRep || state.heldSeconds > previous.heldSeconds) {
       onProgress(state.repsDone);
     }
@@ -92,7 +92,7 @@ export function ExerciseMission({
         )
       }
     >
-      {isHold ? (
+      {isHoldMode ? (
         <CounterRing count={heldSeconds} target={HOLD_SECONDS} unit="Seconds in view" />
       ) : (
         <CounterRing count={repsDone} target={repTarget} unit={MISSION_NAMES[exercise]} />
@@ -100,7 +100,7 @@ export function ExerciseMission({
       <View style={styles.coachArea}>{isCoachVisible && <CoachCard exercise={exercise} />}</View>
       <HintText
         text={getHintText(exercise, hint)}
-        detail={isHold ? 'Motion is off, so reps can’t be counted.' : undefined}
+        detail={isHoldMode ? 'Motion is off, so reps can’t be counted.' : undefined}
       />
     </MissionLayout>
   );

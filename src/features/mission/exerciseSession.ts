@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Exercise } from '~/domain/mission';
 import { createHintDebouncer, type MissionHint, selectMissionHint } from '~/domain/missionHint';
-import { addRep, createRepTally } from '~/domain/repTally';
+import { addRep, createRepProgress } from '~/domain/repProgress';
 import { MS_PER_SECOND } from '~/domain/time';
 import type { PersonPresence } from '~/services/personPresence';
 import type { RepCounter } from '~/services/repCounter';
@@ -18,7 +18,7 @@ const TICK_INTERVAL_MS = 250;
 
 export interface ExerciseState {
   /** True if motion is unavailable, which replaces the reps with HOLD_SECONDS in view. */
-  isHold: boolean;
+  isHoldMode: boolean;
   repsDone: number;
   heldSeconds: number;
   hint: MissionHint;
@@ -32,7 +32,7 @@ interface ExerciseSession {
 }
 
 export function isExerciseComplete(state: ExerciseState, repTarget: number): boolean {
-  return state.isHold ? state.heldSeconds >= HOLD_SECONDS : state.repsDone >= repTarget;
+  return state.isHoldMode ? state.heldSeconds >= HOLD_SECONDS : state.repsDone >= repTarget;
 }
 
 export function createExerciseSession(
@@ -43,23 +43,23 @@ export function createExerciseSession(
 ): ExerciseSession {
   const { clock } = services;
   const store = createStore<ExerciseState>(() => ({
-    isHold: false,
+    isHoldMode: false,
     repsDone: initialRepsDone,
     heldSeconds: 0,
     hint: 'personAbsent',
   }));
   const debounceHint = createHintDebouncer(store.getState().hint);
-  let tally = createRepTally(initialRepsDone);
+  let repProgress = createRepProgress(initialRepsDone);
   let heldMs = 0;
   let lastTickMs = 0;
 
   function countRep(personPresence: PersonPresence): void {
     const state = store.getState();
-    if (state.isHold || isExerciseComplete(state, repTarget)) return;
-    const nextTally = addRep(tally, personPresence.getPresence() === 'moving');
-    if (nextTally === null) return;
-    tally = nextTally;
-    store.setState({ repsDone: tally.repsDone });
+    if (state.isHoldMode || isExerciseComplete(state, repTarget)) return;
+    const nextProgress = addRep(repProgress, personPresence.getPresence() === 'moving');
+    if (nextProgress === null) return;
+    repProgress = nextProgress;
+    store.setState({ repsDone: repProgress.repsDone });
   }
 
   function updateState(personPresence: PersonPresence, repCounter: RepCounter | null): void {
@@ -67,20 +67,20 @@ export function createExerciseSession(
     if (isExerciseComplete(state, repTarget)) return;
     const nowMs = clock.getMonotonicMs();
     const isPersonPresent = personPresence.getPresence() !== 'absent';
-    const isHold = repCounter === null || !repCounter.isMotionAvailable();
-    if (isHold && isPersonPresent) heldMs += nowMs - lastTickMs;
+    const isHoldMode = repCounter === null || !repCounter.isMotionAvailable();
+    if (isHoldMode && isPersonPresent) heldMs += nowMs - lastTickMs;
     lastTickMs = nowMs;
 
     const hint = selectMissionHint({
       isPersonPresent,
-      isHold,
+      isHoldMode,
       repSource: repCounter?.getRepSource() ?? 'stationary',
       formIssue: repCounter?.getFormIssue() ?? null,
       repsDone: state.repsDone,
       repTarget,
     });
     const heldSeconds = Math.floor(heldMs / MS_PER_SECOND);
-    const nextState = { ...state, isHold, heldSeconds, hint: debounceHint(hint, nowMs) };
+    const nextState = { ...state, isHoldMode, heldSeconds, hint: debounceHint(hint, nowMs) };
     if (!shallow(state, nextState)) store.setState(nextState);
   }
 

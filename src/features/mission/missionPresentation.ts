@@ -55,8 +55,8 @@ export function formatMission({ missionType, repTarget }: Mission): string {
 
 /** Like formatMission. An exercise completed with 0 reps was the hold. */
 export function formatCompletedAttempt({ missionType, repsDone }: MissionAttempt): string {
-  const isHold = missionType !== 'waterPhoto' && repsDone === 0;
-  return isHold
+  const isHoldMode = missionType !== 'waterPhoto' && repsDone === 0;
+  return isHoldMode
     ? `${HOLD_SECONDS} seconds in view`
     : formatMission({ missionType, repTarget: repsDone });
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Ellipse, G, Rect, Svg } from 'react-native-svg';
 
-import { artworkColors } from '~/theme/onboardingColors';
+import { artworkColors } from '~/theme/artworkColors';
 
 import type { PermissionArtworkName } from './onboardingSteps';
 import { PERMISSION_DRAWINGS } from './permissionDrawings';

@@ -8,7 +8,7 @@ import {
   describePermission,
   PERMISSION_DETAILS,
   STATUS_BADGES,
-} from '~/features/settings/permissionPresentation';
+} from '~/features/permissions/permissionPresentation';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { spacing } from '~/theme/tokens';
 

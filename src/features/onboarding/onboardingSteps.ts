@@ -16,7 +16,7 @@ export interface PermissionRequest {
 
 interface OnboardingStep {
   dayPhase: DayPhase;
-  celestialBody: ComponentProps<typeof Sky>['body'];
+  celestialBody: ComponentProps<typeof Sky>['celestialBody'];
   overline: string;
   title: string;
   message: string;
@@ -24,7 +24,7 @@ interface OnboardingStep {
   request?: PermissionRequest;
 }
 
-const CORNER_BODY = { x: 0.87, y: 0.22, radius: 22 };
+const CORNER_CELESTIAL_BODY = { x: 0.87, y: 0.22, radius: 22 };
 
 export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   {
@@ -58,7 +58,7 @@ export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   },
   {
     dayPhase: 'day',
-    celestialBody: CORNER_BODY,
+    celestialBody: CORNER_CELESTIAL_BODY,
     overline: 'Motion',
     title: 'Make every rep count',
     message: 'The motion sensor counts reps, and tells when your phone is face down.',
@@ -66,7 +66,7 @@ export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   },
   {
     dayPhase: 'night',
-    celestialBody: CORNER_BODY,
+    celestialBody: CORNER_CELESTIAL_BODY,
     overline: 'Alarms and notifications',
     title: 'Ring when it’s locked',
     message: 'These wake you while Daymark is closed, and remind you to wind down.',
@@ -78,7 +78,7 @@ export const ONBOARDING_STEPS: readonly OnboardingStep[] = [
   },
   {
     dayPhase: 'day',
-    celestialBody: CORNER_BODY,
+    celestialBody: CORNER_CELESTIAL_BODY,
     overline: 'Screen Time',
     title: 'Make your blocks hold',
     message: 'Screen Time shields the apps you choose. Daymark can’t see what you do in them.',

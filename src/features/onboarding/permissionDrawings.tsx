@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { artworkColors } from '~/theme/onboardingColors';
+import { artworkColors } from '~/theme/artworkColors';
 
 import type { PermissionArtworkName } from './onboardingSteps';
 

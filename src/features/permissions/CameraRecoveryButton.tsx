@@ -6,7 +6,7 @@ import type { CameraFailure } from '~/hooks/useCamera';
 
 import { enablePermissions } from './requestPermissions';
 
-const LABELS: Record<CameraFailure, string> = {
+const LABEL_BY_FAILURE: Record<CameraFailure, string> = {
   undetermined: 'Allow camera',
   denied: 'Open Settings',
   failed: 'Try again',
@@ -21,7 +21,7 @@ export function CameraRecoveryButton({ failure, onRestart }: CameraRecoveryProps
   const context = useAppContext();
   return (
     <Button
-      label={LABELS[failure]}
+      label={LABEL_BY_FAILURE[failure]}
       variant="primaryOnSky"
       onPress={failure === 'failed' ? onRestart : () => enablePermissions(context, ['camera'])}
     />

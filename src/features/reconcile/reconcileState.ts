@@ -1,6 +1,6 @@
 import { hasUnobservedOccurrence, markLostAlarms } from '~/features/alarms/lostAlarms';
 import { reconcileAlarms } from '~/features/alarms/reconcileAlarms';
-import { reconcileBlocker } from '~/features/blocker/reconcileBlocker';
+import { reconcileBlocker } from '~/features/blocker/enforcement/reconcileBlocker';
 import { refreshDeviceSettings } from '~/features/permissions/refreshDeviceSettings';
 import { clearNativeState, type FeatureStep } from '~/features/settings/clearNativeState';
 import { updateWakeEvents } from '~/features/wake/updateWakeEvents';

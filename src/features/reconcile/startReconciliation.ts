@@ -1,6 +1,6 @@
 import { min } from 'date-fns/min';
 
-import { getNextBlockerDeadline } from '~/features/blocker/getNextBlockerDeadline';
+import { getNextBlockerDeadline } from '~/features/blocker/enforcement/getNextBlockerDeadline';
 import { getNextWakeDeadline } from '~/features/wake/getNextWakeDeadline';
 import { getNextWindDownDeadline } from '~/features/windDown/getNextWindDownDeadline';
 import type { LifecycleState } from '~/services/appLifecycle';

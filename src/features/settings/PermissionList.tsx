@@ -23,7 +23,7 @@ export function PermissionList(): ReactElement {
   const context = useAppContext();
   const permissions = useAppStore((state) => state.permissions);
   const hasReadFailed = useAppStore((state) => state.stepErrors.permissions !== undefined);
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const [checkedAt, setCheckedAt] = useState<Date | null>(null);
 
   async function recheckPermissions(): Promise<void> {
@@ -34,7 +34,7 @@ export function PermissionList(): ReactElement {
   function formatCheckResult(): string | undefined {
     if (hasReadFailed) return 'The last check failed.';
     if (checkedAt === null) return undefined;
-    return `Checked at ${formatClockTime(toTimeOfDay(checkedAt), uses24HourClock)}.`;
+    return `Checked at ${formatClockTime(toTimeOfDay(checkedAt), is24HourClock)}.`;
   }
 
   return (

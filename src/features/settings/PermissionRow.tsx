@@ -4,16 +4,15 @@ import { Badge } from '~/components/Badge';
 import { Icon } from '~/components/Icon';
 import { ListRow } from '~/components/ListRow';
 import type { PermissionKind, PermissionStatuses } from '~/domain/permission';
-import { enablePermissions } from '~/features/permissions/requestPermissions';
-import { useAppContext } from '~/hooks/useAppContext';
-import { tones } from '~/theme/colors';
-
 import {
   describePermission,
   getRetryLabel,
   PERMISSION_DETAILS,
   STATUS_BADGES,
-} from './permissionPresentation';
+} from '~/features/permissions/permissionPresentation';
+import { enablePermissions } from '~/features/permissions/requestPermissions';
+import { useAppContext } from '~/hooks/useAppContext';
+import { tones } from '~/theme/colors';
 
 interface PermissionRowProps {
   kind: PermissionKind;

@@ -9,13 +9,13 @@ import { formatSkipMessage } from './wakePresentation';
 export function SkipNotice(): ReactElement | null {
   const { store } = useAppContext();
   const event = useAppStore((state) => state.skippedWakeEvent);
-  const { uses24HourClock } = useAppStore((state) => state.localeSettings);
+  const { is24HourClock } = useAppStore((state) => state.localeSettings);
   if (event === null) return null;
   return (
     <Banner
       icon="flame-outline"
       title="Mission skipped"
-      message={formatSkipMessage(event, uses24HourClock)}
+      message={formatSkipMessage(event, is24HourClock)}
       action={{ label: 'Got it', onPress: () => store.setState({ skippedWakeEvent: null }) }}
     />
   );

@@ -52,7 +52,7 @@ function isRetryImminent(retryAlarm: RetryAlarm | null, now: Date): boolean {
   return retryAlarm !== null && retryAlarm.fireAt <= addSeconds(now, RETRY_DELAY_SECONDS);
 }
 
-async function keepRinging(
+async function maintainRetryAlarm(
   { services, store }: AppContext,
   status: AlarmSchedulerStatus,
 ): Promise<void> {
@@ -72,7 +72,7 @@ async function keepRinging(
   }
 }
 
-async function endRinging(
+async function clearResolvedAlarms(
   { services, store }: AppContext,
   status: AlarmSchedulerStatus,
 ): Promise<void> {
@@ -99,8 +99,8 @@ export async function reconcileRetryAlarm(context: AppContext): Promise<void> {
   // An alarm that fired during the preceding native calls must not be marked resolved.
   updateWakeEvents(context);
   if (selectActiveWakeEvent(context.store.getState()) === null) {
-    await endRinging(context, status);
+    await clearResolvedAlarms(context, status);
   } else {
-    await keepRinging(context, status);
+    await maintainRetryAlarm(context, status);
   }
 }

@@ -7,21 +7,21 @@ import { formatClockTime } from '~/domain/timeFormat';
 import type { WakeEvent } from '~/domain/wakeEvent';
 import { formatCompletedAttempt } from '~/features/mission/missionPresentation';
 
-export function formatSkipMessage({ scheduledAt }: WakeEvent, uses24HourClock: boolean): string {
-  const time = formatClockTime(getRecordedTime(scheduledAt), uses24HourClock);
+export function formatSkipMessage({ scheduledAt }: WakeEvent, is24HourClock: boolean): string {
+  const time = formatClockTime(getRecordedTime(scheduledAt), is24HourClock);
   const day = format(parseISO(getRecordedDate(scheduledAt)), 'EEEE d MMMM');
   return `The ${time} mission on ${day} wasn’t finished, so your streak is 0.`;
 }
 
 /** Returns "15 squats, done at 7:02 AM" for a completed `event`. */
-export function formatCompletion(event: WakeEvent, uses24HourClock: boolean): string {
+export function formatCompletion(event: WakeEvent, is24HourClock: boolean): string {
   const attempt = {
     missionType: event.completedMissionType ?? event.missionType,
     repsDone: event.repsDone,
   };
   const time = formatClockTime(
     getRecordedTime(event.completedAt ?? event.scheduledAt),
-    uses24HourClock,
+    is24HourClock,
   );
   return `${formatCompletedAttempt(attempt)}, done at ${time}`;
 }

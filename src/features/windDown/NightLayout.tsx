@@ -6,7 +6,9 @@ import { IconButton } from '~/components/IconButton';
 import { Sky } from '~/components/Sky';
 import { spacing } from '~/theme/tokens';
 
-const NIGHT_SKY = <Sky dayPhase="night" horizonY={0.79} body={{ x: 0.87, y: 0.155, radius: 18 }} />;
+const NIGHT_SKY = (
+  <Sky dayPhase="night" horizonY={0.79} celestialBody={{ x: 0.87, y: 0.155, radius: 18 }} />
+);
 
 interface NightLayoutProps {
   /** Shown beside the close button. */

@@ -14,7 +14,7 @@ interface NightPromptProps extends PromptText {
   artwork: ReactNode;
   overline?: string;
   /** The button that resolves a failure, directly under the message. */
-  fixAction?: ReactNode;
+  recoveryAction?: ReactNode;
   /** The actions, at the bottom of the screen. */
   children?: ReactNode;
 }
@@ -25,7 +25,7 @@ export function NightPrompt({
   overline,
   title,
   message,
-  fixAction,
+  recoveryAction,
   children,
 }: NightPromptProps): ReactElement {
   useAnnouncement(title);
@@ -46,7 +46,7 @@ export function NightPrompt({
             {message}
           </AppText>
         </View>
-        {fixAction}
+        {recoveryAction}
       </View>
       <View style={styles.actions}>{children}</View>
     </>

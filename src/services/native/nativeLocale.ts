@@ -9,7 +9,7 @@ export function createNativeLocale(
     getSettings() {
       const [{ uses24hourClock, firstWeekday }] = localization.getCalendars();
       // The library's weekday 1 is Sunday.
-      return { uses24HourClock: uses24hourClock ?? false, firstWeekday: (firstWeekday ?? 1) - 1 };
+      return { is24HourClock: uses24hourClock ?? false, firstWeekday: (firstWeekday ?? 1) - 1 };
     },
   };
 }

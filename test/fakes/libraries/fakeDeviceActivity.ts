@@ -35,7 +35,7 @@ interface FakeDeviceActivity extends DeviceActivityLibrary, ScreenTimeControls {
 export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
   const userDefaults = new Map<string, unknown>();
   const blockedApps = new Set<string>();
-  const center = createFakeActivityCenter(clock, () => library.isShieldActive());
+  const activityCenter = createFakeActivityCenter(clock, () => library.isShieldActive());
   const monitorEmitter = createEmitter<DeviceActivityMonitorEventPayload>();
   const statusEmitter = createEmitter<{ authorizationStatus: AuthorizationStatusType }>();
   let authorizationStatus: AuthorizationStatusType = AUTHORIZATION_STATUS.approved;
@@ -45,7 +45,7 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
   }
 
   function listKeys(prefix: string): string[] {
-    center.deliverDueCallbacks();
+    activityCenter.deliverDueCallbacks();
     return [...userDefaults.keys()].filter((key) => key.startsWith(prefix));
   }
 
@@ -68,7 +68,7 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
   }
 
   const library: FakeDeviceActivity = {
-    ...center.controls,
+    ...activityCenter.controls,
     userDefaults,
     promptResult: AUTHORIZATION_STATUS.approved,
     setAuthorizationStatus(status) {
@@ -80,7 +80,7 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
       statusEmitter.emit({ authorizationStatus });
     },
     listShieldedApps() {
-      center.deliverDueCallbacks();
+      activityCenter.deliverDueCallbacks();
       // Past the limit, iOS shields nothing and reports no error.
       return blockedApps.size > MAX_SHIELDED_APP_COUNT ? [] : [...blockedApps];
     },
@@ -143,14 +143,16 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
     resetBlocks: () => blockedApps.clear(),
     clearAllManagedSettingsStoreSettings: () => blockedApps.clear(),
 
-    getActivities: center.listNames,
+    getActivities: activityCenter.listNames,
     async startMonitoring(name, schedule, events) {
       if (authorizationStatus === AUTHORIZATION_STATUS.denied) throw new Error('unauthorized');
-      if (center.listNames().length >= MAX_ACTIVITY_COUNT) throw new Error('excessiveActivities');
+      if (activityCenter.listNames().length >= MAX_ACTIVITY_COUNT) {
+        throw new Error('excessiveActivities');
+      }
       if (new Set(events.map(({ eventName }) => eventName)).size < events.length) {
         throw new Error(`Native crash: duplicate eventName in ${name}`);
       }
-      await center.startActivity(name, {
+      await activityCenter.startActivity(name, {
         schedule: parseSchedule(schedule),
         onStart: () => library.runExtension(name, 'intervalDidStart'),
         onEnd: () => library.runExtension(name, 'intervalDidEnd'),
@@ -161,8 +163,8 @@ export function createFakeDeviceActivity(clock: FakeClock): FakeDeviceActivity {
       });
     },
     stopMonitoring(names = []) {
-      for (const name of names.length === 0 ? center.listNames() : names) {
-        if (center.stopActivity(name)) library.runExtension(name, 'intervalDidEnd');
+      for (const name of names.length === 0 ? activityCenter.listNames() : names) {
+        if (activityCenter.stopActivity(name)) library.runExtension(name, 'intervalDidEnd');
       }
     },
   };

@@ -3,7 +3,7 @@ import { formatAlarmsSummary, presentNextAlarm } from '~/features/alarms/alarmPr
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 
-const LOCALE = { uses24HourClock: false, firstWeekday: 1 };
+const LOCALE = { is24HourClock: false, firstWeekday: 1 };
 const REFUSED_ALARM = buildAlarm({ systemAlarmId: null, refusalReason: 'limitReached' });
 
 it('presents the nearest occurrence, not the earliest time of day', () => {

@@ -1,5 +1,8 @@
-import { getReasonError } from '~/features/blocker/escapePresentation';
-import { formatSelection, getSelectionError } from '~/features/blocker/settingsPresentation';
+import { getReasonError } from '~/features/blocker/escape/escapePresentation';
+import {
+  formatSelection,
+  getSelectionError,
+} from '~/features/blocker/selection/selectionPresentation';
 
 describe('formatSelection', () => {
   it.each([

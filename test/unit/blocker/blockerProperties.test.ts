@@ -71,45 +71,45 @@ function isShieldExpected({ blockConfig, escapeUses }, balanceSeconds, now) {
   return isInHours && weekdays.includes(startDay.getDay()) && !isEscaped;
 }
 
-/** Runs `commands`, and calls `assertState(phone, model)` after each. */
+/** Runs `commands`, and calls `assertState(device, model)` after each. */
 async function runCommands(enforcer, mode, commands, assertState) {
-  const phone = await launchBlocker(enforcer, { mode, windowStart: '12:00' });
-  const model = { isAppRunning: true, balanceSeconds: 0, launchedAt: phone.clock.getNow() };
+  const device = await launchBlocker(enforcer, { mode, windowStart: '12:00' });
+  const model = { isAppRunning: true, balanceSeconds: 0, launchedAt: device.clock.getNow() };
   const handlers = {
     async checkIn() {
-      const creditSeconds = phone.getState().blockConfig.minutesPerCheckIn * 60;
+      const creditSeconds = device.getState().blockConfig.minutesPerCheckIn * 60;
       model.balanceSeconds = Math.min(10_800, model.balanceSeconds + creditSeconds);
-      await phone.completeCheckIn();
+      await device.completeCheckIn();
     },
     async usage(maxMinutes) {
-      const { blockConfig } = phone.getState();
-      const minuteCount = await phone.simulateUsage(maxMinutes);
+      const { blockConfig } = device.getState();
+      const minuteCount = await device.simulateUsage(maxMinutes);
       if (blockConfig.mode === 'earn' && blockConfig.selectionToken !== null) {
         model.balanceSeconds -= minuteCount * 60;
       }
     },
-    edit: phone.saveConfig,
-    escape: () => phone.openEscapeHatch(),
+    edit: device.saveConfig,
+    escape: () => device.openEscapeHatch(),
     terminate() {
-      phone.terminateApp();
+      device.terminateApp();
       model.isAppRunning = false;
     },
     async relaunch() {
-      await phone.relaunchApp();
-      Object.assign(model, { isAppRunning: true, launchedAt: phone.clock.getNow() });
+      await device.relaunchApp();
+      Object.assign(model, { isAppRunning: true, launchedAt: device.clock.getNow() });
     },
-    elapse: (seconds) => phone.clock.advanceBy(seconds * 1000),
-    delivery: phone.screenTime.setCallbackDelivery,
-    earlyThresholds: phone.screenTime.fireThresholdsEarly,
-    dropMonitors: phone.screenTime.dropMonitors,
+    elapse: (seconds) => device.clock.advanceBy(seconds * 1000),
+    delivery: device.screenTime.setCallbackDelivery,
+    earlyThresholds: device.screenTime.fireThresholdsEarly,
+    dropMonitors: device.screenTime.dropMonitors,
   };
 
   for (const { type, value } of [...commands, { type: 'relaunch' }]) {
     if (!model.isAppRunning && ['checkIn', 'edit', 'escape'].includes(type)) {
       await handlers.relaunch();
     }
-    await phone.runAndWait(() => handlers[type](value));
-    await assertState(phone, model);
+    await device.runAndWait(() => handlers[type](value));
+    await assertState(device, model);
   }
 }
 
@@ -125,28 +125,28 @@ function assertProperty(enforcer, commandArbitraries, assertState) {
 
 describe.each(ENFORCERS)('random commands on the %s enforcer', (enforcer) => {
   it('debits exactly the minutes used, and shields by the rules even with the app terminated', async () => {
-    await assertProperty(enforcer, USER_COMMANDS, (phone, model) => {
-      const now = phone.clock.getNow();
+    await assertProperty(enforcer, USER_COMMANDS, (device, model) => {
+      const now = device.clock.getNow();
       // A usage monitor has at least 94 hours left at a launch, and shields when it expires.
       const canMonitorBeExpired = !model.isAppRunning && now - model.launchedAt >= 94 * 3_600_000;
 
       expect(model.balanceSeconds).toBeGreaterThanOrEqual(0);
       if (model.isAppRunning) {
-        expect(sumSeconds(phone.getState().earnLedger)).toBe(model.balanceSeconds);
+        expect(sumSeconds(device.getState().earnLedger)).toBe(model.balanceSeconds);
       }
       if (!canMonitorBeExpired) {
-        expect(phone.screenTime.isShieldActive()).toBe(
-          isShieldExpected(phone.getState(), model.balanceSeconds, now),
+        expect(device.screenTime.isShieldActive()).toBe(
+          isShieldExpected(device.getState(), model.balanceSeconds, now),
         );
       }
     });
   });
 
   it('has valid records and the expected shield after reconcileState, despite faulty callbacks', async () => {
-    await assertProperty(enforcer, [...USER_COMMANDS, ...FAULT_COMMANDS], async (phone, model) => {
+    await assertProperty(enforcer, [...USER_COMMANDS, ...FAULT_COMMANDS], async (device, model) => {
       if (!model.isAppRunning) return;
-      await reconcileState(phone.app);
-      const state = phone.getState();
+      await reconcileState(device.app);
+      const state = device.getState();
       const { earnLedger, escapeUses, stepErrors } = state;
       const balanceSeconds = sumSeconds(earnLedger);
 
@@ -155,8 +155,8 @@ describe.each(ENFORCERS)('random commands on the %s enforcer', (enforcer) => {
       expect(balanceSeconds).toBeLessThanOrEqual(10_800);
       expect(new Set(earnLedger.map(({ id }) => id)).size).toBe(earnLedger.length);
       expect(new Set(escapeUses.map(({ windowDate }) => windowDate)).size).toBe(escapeUses.length);
-      expect(phone.screenTime.isShieldActive()).toBe(
-        isShieldExpected(state, balanceSeconds, phone.clock.getNow()),
+      expect(device.screenTime.isShieldActive()).toBe(
+        isShieldExpected(state, balanceSeconds, device.clock.getNow()),
       );
     });
   });

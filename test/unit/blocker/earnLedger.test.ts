@@ -52,15 +52,15 @@ describe('compactLedger', () => {
     ['2027-02-10T23:59', [900, -60, -60, -60]],
     ['2027-02-11T00:00', [900, -180]],
   ])('stores the entries of 11 January at %s as %j', async (now, expectedDeltas) => {
-    const phone = await launchBlocker('native', { balanceMinutes: 15 });
-    phone.terminateApp();
-    await phone.simulateUsage(3);
-    phone.clock.jumpTo(now);
+    const device = await launchBlocker('native', { balanceMinutes: 15 });
+    device.terminateApp();
+    await device.simulateUsage(3);
+    device.clock.jumpTo(now);
 
-    await phone.relaunchApp();
-    await phone.relaunchApp();
+    await device.relaunchApp();
+    await device.relaunchApp();
 
-    expect(phone.getState().earnLedger.map(({ deltaSeconds }) => deltaSeconds)).toEqual(
+    expect(device.getState().earnLedger.map(({ deltaSeconds }) => deltaSeconds)).toEqual(
       expectedDeltas,
     );
   });

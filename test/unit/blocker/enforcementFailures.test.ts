@@ -9,146 +9,146 @@ const IN_WINDOW = { mode: 'hard', now: '2027-01-11T23:00' };
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
-async function advancePastTimeout(phone) {
+async function advancePastTimeout(device) {
   await jest.advanceTimersByTimeAsync(0);
-  phone.clock.advanceBy(10_000);
+  device.clock.advanceBy(10_000);
   await jest.runAllTimersAsync();
 }
 
 describe('failing framework', () => {
   it('lifts the shield outside a window although its monitors are refused', async () => {
-    const phone = await launchBlocker('fake');
-    phone.screenTime.startMonitor = () => Promise.reject(new Error('startMonitor failed'));
+    const device = await launchBlocker('fake');
+    device.screenTime.startMonitor = () => Promise.reject(new Error('startMonitor failed'));
 
-    await phone.saveConfig({ mode: 'hard' });
+    await device.saveConfig({ mode: 'hard' });
 
-    expect(phone.screenTime.isShieldActive()).toBe(false);
+    expect(device.screenTime.isShieldActive()).toBe(false);
   });
 
   it('keeps a credit, and opens the apps at the next launch', async () => {
-    const phone = await launchBlocker('fake');
-    phone.screenTime.isFailing = true;
-    await phone.completeCheckIn();
-    expect(phone.screenTime.isShieldActive()).toBe(true);
+    const device = await launchBlocker('fake');
+    device.screenTime.isFailing = true;
+    await device.completeCheckIn();
+    expect(device.screenTime.isShieldActive()).toBe(true);
 
-    phone.screenTime.isFailing = false;
-    await phone.relaunchApp();
+    device.screenTime.isFailing = false;
+    await device.relaunchApp();
 
-    expect(await phone.simulateUsage(60)).toBe(15);
+    expect(await device.simulateUsage(60)).toBe(15);
   });
 
   it('keeps debiting through the previous monitor if the new one is refused', async () => {
-    const phone = await launchBlocker('fake', { balanceMinutes: 5 });
-    phone.screenTime.isFailing = true;
-    await phone.completeCheckIn();
+    const device = await launchBlocker('fake', { balanceMinutes: 5 });
+    device.screenTime.isFailing = true;
+    await device.completeCheckIn();
 
-    await phone.simulateUsage(3);
+    await device.simulateUsage(3);
 
-    expect(phone.getBalanceSeconds()).toBe(1020);
+    expect(device.getBalanceSeconds()).toBe(1020);
   });
 
   it('shields a positive balance that no monitor can count', async () => {
-    const phone = await launchBlocker('native', { balanceMinutes: 5 });
-    phone.screenTime.dropMonitors();
-    jest.spyOn(phone.screenTime, 'startMonitoring').mockRejectedValue(new Error('unauthorized'));
+    const device = await launchBlocker('native', { balanceMinutes: 5 });
+    device.screenTime.dropMonitors();
+    jest.spyOn(device.screenTime, 'startMonitoring').mockRejectedValue(new Error('unauthorized'));
 
-    await reconcileState(phone.app);
+    await reconcileState(device.app);
 
-    expect(phone.screenTime.isShieldActive()).toBe(true);
-    expect(phone.getState().stepErrors.blocker).toBe('Error: unauthorized');
+    expect(device.screenTime.isShieldActive()).toBe(true);
+    expect(device.getState().stepErrors.blocker).toBe('Error: unauthorized');
   });
 
   it.each([
     ['a monitor is refused', 'startMonitoring', () => Promise.reject(new Error('unauthorized'))],
     ['the shield stays active', 'resetBlocks', () => undefined],
   ])('does not consume the escape if %s', async (_, functionName, implementation) => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    jest.spyOn(phone.screenTime, functionName).mockImplementationOnce(implementation);
+    const device = await launchBlocker('native', IN_WINDOW);
+    jest.spyOn(device.screenTime, functionName).mockImplementationOnce(implementation);
 
-    expect(await phone.openEscapeHatch()).toBe('failed');
+    expect(await device.openEscapeHatch()).toBe('failed');
 
-    expect(phone.screenTime.isShieldActive()).toBe(true);
-    expect(phone.screenTime.getActivities()).toHaveLength(5);
-    expect(await phone.openEscapeHatch()).toBe('opened');
+    expect(device.screenTime.isShieldActive()).toBe(true);
+    expect(device.screenTime.getActivities()).toHaveLength(5);
+    expect(await device.openEscapeHatch()).toBe('opened');
   });
 });
 
 describe('hanging framework', () => {
   async function checkInUntilTimeout() {
-    const phone = await launchBlocker('native');
-    const resumeStarts = phone.screenTime.suspendMonitorStarts();
-    completeCheckIn(phone.app);
-    await advancePastTimeout(phone);
-    return { phone, resumeStarts };
+    const device = await launchBlocker('native');
+    const resumeStarts = device.screenTime.suspendMonitorStarts();
+    completeCheckIn(device.app);
+    await advancePastTimeout(device);
+    return { device, resumeStarts };
   }
 
   it('stores the credit and reports the timeout', async () => {
-    const { phone } = await checkInUntilTimeout();
+    const { device } = await checkInUntilTimeout();
 
-    expect(JSON.parse(phone.storage.getItem('earnLedger'))).toMatchObject([{ deltaSeconds: 900 }]);
-    expect(phone.getState().stepErrors.blocker).toMatch(/^TimeoutError/);
+    expect(JSON.parse(device.storage.getItem('earnLedger'))).toMatchObject([{ deltaSeconds: 900 }]);
+    expect(device.getState().stepErrors.blocker).toMatch(/^TimeoutError/);
   });
 
   it('opens the apps on the two monitors of one session once it responds', async () => {
-    const { phone, resumeStarts } = await checkInUntilTimeout();
+    const { device, resumeStarts } = await checkInUntilTimeout();
 
     resumeStarts();
     await jest.runAllTimersAsync();
 
-    expect(phone.screenTime.getActivities()).toHaveLength(2);
-    expect(await phone.simulateUsage(60)).toBe(15);
+    expect(device.screenTime.getActivities()).toHaveLength(2);
+    expect(await device.simulateUsage(60)).toBe(15);
   });
 
   it('restores nothing if it responds after the data was erased', async () => {
-    const { phone, resumeStarts } = await checkInUntilTimeout();
-    phone.app.store.setState(DEFAULT_DATA);
-    await phone.app.services.blockEnforcer.clearAll();
+    const { device, resumeStarts } = await checkInUntilTimeout();
+    device.app.store.setState(DEFAULT_DATA);
+    await device.app.services.blockEnforcer.clearAll();
 
     resumeStarts();
     await jest.runAllTimersAsync();
 
-    expect(phone.screenTime.getActivities()).toEqual([]);
-    expect(phone.getState().usageSession).toBeNull();
+    expect(device.screenTime.getActivities()).toEqual([]);
+    expect(device.getState().usageSession).toBeNull();
   });
 
   it('does not consume an escape that it starts after the timeout', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    const resumeStarts = phone.screenTime.suspendMonitorStarts();
-    const result = phone.openEscapeHatch();
-    await advancePastTimeout(phone);
+    const device = await launchBlocker('native', IN_WINDOW);
+    const resumeStarts = device.screenTime.suspendMonitorStarts();
+    const result = device.openEscapeHatch();
+    await advancePastTimeout(device);
 
     resumeStarts();
     await jest.runAllTimersAsync();
 
     expect(await result).toBe('failed');
-    expect(phone.getState().escapeUses).toEqual([]);
-    expect(phone.screenTime.isShieldActive()).toBe(true);
+    expect(device.getState().escapeUses).toEqual([]);
+    expect(device.screenTime.isShieldActive()).toBe(true);
   });
 
   it('stores no escape if the data is erased while its monitors start', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    const resumeStarts = phone.screenTime.suspendMonitorStarts();
-    const result = phone.openEscapeHatch();
+    const device = await launchBlocker('native', IN_WINDOW);
+    const resumeStarts = device.screenTime.suspendMonitorStarts();
+    const result = device.openEscapeHatch();
     await jest.advanceTimersByTimeAsync(0);
-    phone.app.store.setState(DEFAULT_DATA);
+    device.app.store.setState(DEFAULT_DATA);
 
     resumeStarts();
 
     expect(await result).toBe('refused');
-    expect(phone.getState().escapeUses).toEqual([]);
+    expect(device.getState().escapeUses).toEqual([]);
   });
 
   it('restores no escape if the data is erased while the shield lifts', async () => {
-    const phone = await launchBlocker('fake', IN_WINDOW);
-    const { unshield } = phone.screenTime;
-    phone.screenTime.unshield = () => {
-      phone.app.store.setState(DEFAULT_DATA);
+    const device = await launchBlocker('fake', IN_WINDOW);
+    const { unshield } = device.screenTime;
+    device.screenTime.unshield = () => {
+      device.app.store.setState(DEFAULT_DATA);
       return unshield();
     };
 
-    await phone.openEscapeHatch();
+    await device.openEscapeHatch();
 
-    expect(phone.getState().escapeUses).toEqual([]);
+    expect(device.getState().escapeUses).toEqual([]);
   });
 });
 
@@ -160,25 +160,25 @@ describe('invalid settings', () => {
     { weekdays: [] },
     { selectionToken: 'news', appCount: 51 },
   ])('rejects %j and keeps the previous settings enforced', async (changes) => {
-    const phone = await launchBlocker('native');
-    const { blockConfig } = phone.getState();
+    const device = await launchBlocker('native');
+    const { blockConfig } = device.getState();
 
-    await expect(phone.saveConfig(changes)).rejects.toMatchObject({ name: 'ZodError' });
+    await expect(device.saveConfig(changes)).rejects.toMatchObject({ name: 'ZodError' });
 
-    expect(phone.getState().blockConfig).toBe(blockConfig);
-    expect(phone.screenTime.listShieldedApps()).toEqual(['feed', 'clips']);
+    expect(device.getState().blockConfig).toBe(blockConfig);
+    expect(device.screenTime.listShieldedApps()).toEqual(['feed', 'clips']);
   });
 });
 
 describe('interrupted write', () => {
   it('debits no minute again if the ledger was written and the session was not', async () => {
-    const phone = await launchBlocker('native', { balanceMinutes: 15 });
-    const sessionJson = phone.storage.getItem('usageSession');
-    await phone.simulateUsage(3);
-    phone.storage.setItem('usageSession', sessionJson);
+    const device = await launchBlocker('native', { balanceMinutes: 15 });
+    const sessionJson = device.storage.getItem('usageSession');
+    await device.simulateUsage(3);
+    device.storage.setItem('usageSession', sessionJson);
 
-    await phone.relaunchApp();
+    await device.relaunchApp();
 
-    expect(phone.getBalanceSeconds()).toBe(720);
+    expect(device.getBalanceSeconds()).toBe(720);
   });
 });

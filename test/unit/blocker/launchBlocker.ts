@@ -1,6 +1,6 @@
 import { completeCheckIn, saveBlockConfig } from '~/features/blocker/blockerActions';
 import { selectBalanceSeconds } from '~/features/blocker/blockerSelectors';
-import { openEscapeHatch } from '~/features/blocker/openEscapeHatch';
+import { openEscapeHatch } from '~/features/blocker/escape/openEscapeHatch';
 import { createNativeBlockEnforcer } from '~/services/native/screenTime/nativeBlockEnforcer';
 import { buildBlockConfig, buildLedgerEntry } from '~test/builders/blockerBuilders';
 import { createFakeServices } from '~test/fakes/fakeServices';
@@ -26,29 +26,29 @@ export async function launchBlocker(
 
   async function runAndWait(action) {
     const result = await action();
-    await waitUntilIdle(phone.app);
+    await waitUntilIdle(device.app);
     return result;
   }
 
-  const phone = {
+  const device = {
     app: null,
     clock,
     screenTime,
     storage: services.storage,
     runAndWait,
-    getState: () => phone.app.store.getState(),
-    getBalanceSeconds: () => selectBalanceSeconds(phone.getState()),
-    terminateApp: () => phone.app?.terminate(),
+    getState: () => device.app.store.getState(),
+    getBalanceSeconds: () => selectBalanceSeconds(device.getState()),
+    terminateApp: () => device.app?.terminate(),
     async relaunchApp() {
-      phone.terminateApp();
+      device.terminateApp();
       const blockEnforcer =
         enforcer === 'native' ? createNativeBlockEnforcer(screenTime, clock) : screenTime;
-      phone.app = await launchApp({ ...services, blockEnforcer });
+      device.app = await launchApp({ ...services, blockEnforcer });
     },
-    completeCheckIn: () => runAndWait(() => completeCheckIn(phone.app)),
-    saveConfig: (changes) => runAndWait(() => saveBlockConfig(phone.app, changes)),
+    completeCheckIn: () => runAndWait(() => completeCheckIn(device.app)),
+    saveConfig: (changes) => runAndWait(() => saveBlockConfig(device.app, changes)),
     openEscapeHatch: (reason = 'Need the address') =>
-      runAndWait(() => openEscapeHatch(phone.app, reason)),
+      runAndWait(() => openEscapeHatch(device.app, reason)),
     /** Uses a selected app until it is shielded, for at most `maxMinutes`. Returns the minutes used. */
     async simulateUsage(maxMinutes) {
       let minuteCount = 0;
@@ -64,6 +64,6 @@ export async function launchBlocker(
         return screenTime.isShieldActive();
       }),
   };
-  await phone.relaunchApp();
-  return phone;
+  await device.relaunchApp();
+  return device;
 }

@@ -62,45 +62,45 @@ describe('permission', () => {
   });
 
   it('stays granted for 2.5 s while iOS loads the status after a launch', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    phone.terminateApp();
-    phone.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.notDetermined);
+    const device = await launchBlocker('native', IN_WINDOW);
+    device.terminateApp();
+    device.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.notDetermined);
 
-    await phone.relaunchApp();
-    expect(phone.getState().permissions.screenTime).toBe('granted');
+    await device.relaunchApp();
+    expect(device.getState().permissions.screenTime).toBe('granted');
 
-    await phone.runAndWait(() => phone.clock.advanceBy(2500));
-    expect(phone.getState().permissions.screenTime).toBe('undetermined');
+    await device.runAndWait(() => device.clock.advanceBy(2500));
+    expect(device.getState().permissions.screenTime).toBe('undetermined');
   });
 
   it('is noticed when it is revoked while the app runs', async () => {
-    const phone = await launchBlocker('native');
+    const device = await launchBlocker('native');
 
-    await phone.runAndWait(() =>
-      phone.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.denied),
+    await device.runAndWait(() =>
+      device.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.denied),
     );
 
-    expect(phone.getState().permissions.screenTime).toBe('denied');
+    expect(device.getState().permissions.screenTime).toBe('denied');
   });
 
   it('enforces the saved settings after a revoked permission is requested again', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    phone.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.denied);
+    const device = await launchBlocker('native', IN_WINDOW);
+    device.screenTime.setAuthorizationStatus(AUTHORIZATION_STATUS.denied);
 
-    await phone.runAndWait(() => enablePermissions(phone.app, ['screenTime']));
-    phone.terminateApp();
+    await device.runAndWait(() => enablePermissions(device.app, ['screenTime']));
+    device.terminateApp();
 
-    expect(phone.sampleShield('2027-01-11T23:00', '2027-01-12T07:00')).toEqual([true, false]);
+    expect(device.sampleShield('2027-01-11T23:00', '2027-01-12T07:00')).toEqual([true, false]);
   });
 });
 
 describe('shield', () => {
   it('covers only the new selection after a change', async () => {
-    const phone = await launchBlocker('native');
+    const device = await launchBlocker('native');
 
-    await phone.saveConfig({ selectionToken: 'news' });
+    await device.saveConfig({ selectionToken: 'news' });
 
-    expect(phone.screenTime.listShieldedApps()).toEqual(['news']);
+    expect(device.screenTime.listShieldedApps()).toEqual(['news']);
   });
 
   it('rejects if iOS shields nothing', async () => {
@@ -111,20 +111,20 @@ describe('shield', () => {
   });
 
   it('says how it lifts in Earn mode', async () => {
-    const phone = await launchBlocker('native');
+    const device = await launchBlocker('native');
 
-    await phone.saveConfig({ minutesPerCheckIn: 20 });
+    await device.saveConfig({ minutesPerCheckIn: 20 });
 
-    expect(phone.screenTime.userDefaults.get('shieldConfiguration')).toMatchObject({
+    expect(device.screenTime.userDefaults.get('shieldConfiguration')).toMatchObject({
       subtitle: 'Open Daymark and check in to earn 20 minutes.',
       backgroundColor: { red: 16, green: 66, blue: 63 },
     });
   });
 
   it('says when it lifts in Hard Block mode', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
+    const device = await launchBlocker('native', IN_WINDOW);
 
-    expect(phone.screenTime.userDefaults.get('shieldConfiguration')).toMatchObject({
+    expect(device.screenTime.userDefaults.get('shieldConfiguration')).toMatchObject({
       title: 'Blocked until 7:00 AM',
       backgroundColor: { red: 23, green: 27, blue: 63 },
     });
@@ -160,38 +160,40 @@ describe('monitors', () => {
   });
 
   it('does not accumulate stored values over check-ins', async () => {
-    const phone = await launchBlocker('native');
+    const device = await launchBlocker('native');
     const keyCounts = [];
 
     for (let count = 0; count < 4; count += 1) {
-      await phone.completeCheckIn();
-      await phone.simulateUsage(15);
-      keyCounts.push(phone.screenTime.userDefaults.size);
+      await device.completeCheckIn();
+      await device.simulateUsage(15);
+      keyCounts.push(device.screenTime.userDefaults.size);
     }
 
     expect(keyCounts).toEqual([6, 6, 6, 6]);
   });
 
   it('ignores an early end callback of an escape', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    await phone.openEscapeHatch();
-    phone.terminateApp();
-    const activityName = phone.screenTime.getActivities().find((name) => name.startsWith('escape'));
+    const device = await launchBlocker('native', IN_WINDOW);
+    await device.openEscapeHatch();
+    device.terminateApp();
+    const activityName = device.screenTime
+      .getActivities()
+      .find((name) => name.startsWith('escape'));
 
-    phone.screenTime.runExtension(activityName, 'intervalDidEnd');
+    device.screenTime.runExtension(activityName, 'intervalDidEnd');
 
-    expect(await phone.simulateUsage(60)).toBe(10);
+    expect(await device.simulateUsage(60)).toBe(10);
   });
 
   it('repairs an early end callback of a window at the next launch', async () => {
-    const phone = await launchBlocker('native', IN_WINDOW);
-    phone.terminateApp();
-    phone.screenTime.runExtension(phone.screenTime.getActivities()[0], 'intervalDidEnd');
-    expect(phone.screenTime.isShieldActive()).toBe(false);
+    const device = await launchBlocker('native', IN_WINDOW);
+    device.terminateApp();
+    device.screenTime.runExtension(device.screenTime.getActivities()[0], 'intervalDidEnd');
+    expect(device.screenTime.isShieldActive()).toBe(false);
 
-    await phone.relaunchApp();
+    await device.relaunchApp();
 
-    expect(phone.screenTime.isShieldActive()).toBe(true);
+    expect(device.screenTime.isShieldActive()).toBe(true);
   });
 });
 
@@ -203,12 +205,12 @@ describe.each([
   ['an active window', IN_WINDOW],
 ])('with %s', (_, options) => {
   it('writes nothing when there is nothing to repair', async () => {
-    const phone = await launchBlocker('native', options);
-    const writeSpies = WRITE_FUNCTION_NAMES.map((name) => jest.spyOn(phone.screenTime, name));
-    phone.clock.advanceBy(600_000);
+    const device = await launchBlocker('native', options);
+    const writeSpies = WRITE_FUNCTION_NAMES.map((name) => jest.spyOn(device.screenTime, name));
+    device.clock.advanceBy(600_000);
 
-    await reconcileState(phone.app);
-    await phone.relaunchApp();
+    await reconcileState(device.app);
+    await device.relaunchApp();
 
     expect(writeSpies.flatMap((spy) => spy.mock.calls)).toEqual([]);
   });

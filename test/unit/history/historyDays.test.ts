@@ -4,12 +4,8 @@ import { buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildEscapeUse, buildLedgerEntry } from '~test/builders/blockerBuilders';
 import { buildHistoryRecords, buildNightEvent } from '~test/builders/historyBuilders';
 
-function presentRecords(records, date = '2027-01-11', uses24HourClock = false) {
-  return presentDay(
-    getHistoryDay(buildHistoryRecords(records), date),
-    '2027-01-14',
-    uses24HourClock,
-  );
+function presentRecords(records, date = '2027-01-11', is24HourClock = false) {
+  return presentDay(getHistoryDay(buildHistoryRecords(records), date), '2027-01-14', is24HourClock);
 }
 
 describe('listHistoryDays', () => {

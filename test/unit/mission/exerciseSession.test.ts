@@ -95,7 +95,7 @@ describe('the hold', () => {
 
     performSquats(5, 'person');
 
-    expect(getState()).toMatchObject({ isHold: true, repsDone: 0 });
+    expect(getState()).toMatchObject({ isHoldMode: true, repsDone: 0 });
   });
 
   it('starts if the accelerometer sends no sample for 3 seconds', () => {
@@ -104,7 +104,7 @@ describe('the hold', () => {
 
     services.clock.advanceBy(3000);
 
-    expect(getState().isHold).toBe(true);
+    expect(getState().isHoldMode).toBe(true);
   });
 
   it('pauses while nobody is in view', () => {

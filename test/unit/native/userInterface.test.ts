@@ -60,11 +60,11 @@ it('keeps the screen on while one of two locks is held', () => {
 it.each([
   [
     { uses24hourClock: false, firstWeekday: 1 },
-    { uses24HourClock: false, firstWeekday: 0 },
+    { is24HourClock: false, firstWeekday: 0 },
   ],
   [
     { uses24hourClock: true, firstWeekday: 7 },
-    { uses24HourClock: true, firstWeekday: 6 },
+    { is24HourClock: true, firstWeekday: 6 },
   ],
 ])('converts calendar %j to locale settings', (calendar, expectedSettings) => {
   const locale = createNativeLocale({ getCalendars: () => [calendar] });

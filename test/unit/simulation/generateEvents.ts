@@ -14,7 +14,7 @@ const alarmSettings = fc.record({ time, weekdays: fc.oneof(weekdays, weekdays, f
 /** The relative frequency of each kind of event, and the arbitraries of its parameters. */
 const EVENT_KINDS = {
   waitMinutes: [20, { minutes: fc.constantFrom(0.5, 1, 4, 6, 10, 30, 59, 60, 240, 600) }],
-  waitForAlarm: [16, { lateMinutes: fc.constantFrom(-20, 0, 0, 0.5, 3, 25, 61) }],
+  waitForAlarm: [16, { offsetMinutes: fc.constantFrom(-20, 0, 0, 0.5, 3, 25, 61) }],
   closeForDays: [1, { days: fc.integer({ min: 1, max: 45 }) }],
   changeTimeZone: [
     4,

@@ -1,23 +1,23 @@
 import { createFakeServices } from '~test/fakes/fakeServices';
 import { TIME_ZONES } from '~test/timeZone';
 
-import { faultAppliers } from './faultAppliers';
+import { faultHandlers } from './faultHandlers';
 import { generateEvents } from './generateEvents';
-import { lifecycleAppliers, terminateApp } from './lifecycleAppliers';
+import { lifecycleHandlers, terminateApp } from './lifecycleHandlers';
 import { createModel } from './model';
 import { DAY_MS } from './recount';
-import { setDeviceTimeZone, timeAppliers } from './timeAppliers';
-import { userAppliers } from './userAppliers';
+import { setDeviceTimeZone, timeHandlers } from './timeHandlers';
+import { userHandlers } from './userHandlers';
 import { verifyReconciliation } from './verifyReconciliation';
 
 const REPORTED_EVENT_COUNT = 20;
 
 export const YEAR_MS = 365 * DAY_MS;
-export const APPLIERS = {
-  ...timeAppliers,
-  ...lifecycleAppliers,
-  ...userAppliers,
-  ...faultAppliers,
+export const EVENT_HANDLERS = {
+  ...timeHandlers,
+  ...lifecycleHandlers,
+  ...userHandlers,
+  ...faultHandlers,
 };
 
 function describeFailure(seed, { log }, error) {
@@ -61,7 +61,7 @@ export async function simulateYear(seed) {
     if (simulation.model.elapsedMs >= YEAR_MS) break;
     simulation.log.push({ time: simulation.services.clock.getNow(), event });
     try {
-      await APPLIERS[event.kind](simulation, event);
+      await EVENT_HANDLERS[event.kind](simulation, event);
       await verifyReconciliation(simulation);
     } catch (error) {
       throw new Error(describeFailure(seed, simulation, error), { cause: error });

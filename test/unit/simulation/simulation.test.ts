@@ -1,4 +1,4 @@
-import { APPLIERS, simulateYear, YEAR_MS } from './simulateYear';
+import { EVENT_HANDLERS, simulateYear, YEAR_MS } from './simulateYear';
 
 const DEFAULT_SEEDS = '1-3';
 
@@ -50,7 +50,7 @@ describe('a simulated year', () => {
   );
 
   it('reaches every kind of event and outcome with the default seeds', async () => {
-    const missingNames = new Set([...Object.keys(APPLIERS), ...EXPECTED_OUTCOMES]);
+    const missingNames = new Set([...Object.keys(EVENT_HANDLERS), ...EXPECTED_OUTCOMES]);
 
     for (const seed of parseSeeds(DEFAULT_SEEDS)) {
       const { eventKinds, outcomes } = await getSummary(seed);

@@ -5,7 +5,7 @@ import { buildAlarm } from '~test/builders/alarmBuilders';
 import { advanceTo, launchApp, relaunchAt } from '~test/launchApp';
 import { setTimeZone } from '~test/timeZone';
 
-import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './wakeTestUtils';
+import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './launchWithAlarms';
 
 describe('time zone and clock changes', () => {
   it('fires at 07:00 London time, with no skip for 07:00 Berlin time', async () => {

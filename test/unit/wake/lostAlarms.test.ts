@@ -2,7 +2,7 @@ import { deleteAlarm, saveAlarm } from '~/features/alarms/alarmActions';
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { advanceTo, relaunchAt } from '~test/launchApp';
 
-import { launchWithAlarms, listOutcomes } from './wakeTestUtils';
+import { launchWithAlarms, listOutcomes } from './launchWithAlarms';
 
 async function launchAndTerminate(alarm = buildAlarm()) {
   const { app, services } = await launchWithAlarms([alarm]);

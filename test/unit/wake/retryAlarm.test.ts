@@ -2,7 +2,7 @@ import { completeWakeMission } from '~/features/wake/completeWakeMission';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { advanceTo, relaunchAt, waitUntilIdle } from '~test/launchApp';
 
-import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './wakeTestUtils';
+import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './launchWithAlarms';
 
 async function launchIntoMission() {
   const { app, services } = await launchWithAlarms([buildAlarm()]);

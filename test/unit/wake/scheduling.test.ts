@@ -4,7 +4,7 @@ import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 import { relaunchAt } from '~test/launchApp';
 
-import { launchWithAlarms } from './wakeTestUtils';
+import { launchWithAlarms } from './launchWithAlarms';
 
 it('does not reschedule an alarm that is already scheduled', async () => {
   const { app, services } = await launchWithAlarms([buildAlarm()]);

@@ -6,7 +6,7 @@ import { selectStreak } from '~/state/selectors';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { advanceTo, launchApp, relaunchAt, waitUntilIdle } from '~test/launchApp';
 
-import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './wakeTestUtils';
+import { FIFTEEN_SQUATS, launchWithAlarms, listOutcomes } from './launchWithAlarms';
 
 describe('creation', () => {
   it('creates a pending event at the fire time while the app is open', async () => {

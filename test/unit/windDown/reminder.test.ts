@@ -1,5 +1,5 @@
 import { reconcileState } from '~/features/reconcile/reconcileState';
-import { saveWindDown } from '~/features/windDown/saveWindDown';
+import { saveWindDown } from '~/features/windDown/setup/saveWindDown';
 import { buildWindDown } from '~test/builders/windDownBuilders';
 import { advanceTo } from '~test/launchApp';
 

@@ -1,5 +1,5 @@
 import { reconcileState } from '~/features/reconcile/reconcileState';
-import { startRun } from '~/features/windDown/runActions';
+import { startRun } from '~/features/windDown/run/runActions';
 import { advanceTo } from '~test/launchApp';
 
 import { launchWithWindDown } from './launchWithWindDown';

@@ -1,6 +1,6 @@
 import { reconcileState } from '~/features/reconcile/reconcileState';
-import { completeRun, endStepEarly, startRun } from '~/features/windDown/runActions';
-import { saveWindDown } from '~/features/windDown/saveWindDown';
+import { completeRun, endStepEarly, startRun } from '~/features/windDown/run/runActions';
+import { saveWindDown } from '~/features/windDown/setup/saveWindDown';
 import { buildWindDown } from '~test/builders/windDownBuilders';
 import { advanceTo, relaunchAt } from '~test/launchApp';
 
