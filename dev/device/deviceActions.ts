@@ -8,7 +8,7 @@ import type { FakeServices } from '~test/fakes/fakeServices';
 import type { Device } from './device';
 import { pressControl } from '../scenarios/userActions';
 
-/** Applies `change` with the app in the background, as a visit to the system Settings app does. */
+/** Applies `change` with the app in the background, then returns the app to the foreground. */
 export function applyInBackground(
   { services }: Device,
   change: (services: FakeServices) => void,
@@ -34,7 +34,7 @@ export async function ringNextAlarm(
   if (nearest !== null) clock.jumpTo(nearest.fireAt);
 }
 
-/** Acts out the ringing alarm's mission in front of the fake sensors. */
+/** Simulates the sensor input that completes the active wake event's mission. */
 export async function performWakeMission({ context, scene }: Device): Promise<void> {
   const state = context.store.getState();
   const event = selectActiveWakeEvent(state);

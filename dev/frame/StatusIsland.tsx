@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '~/components/AppText';
 import { Icon } from '~/components/Icon';
-import { toTimeOfDay } from '~/domain/time';
-import { formatClockTime } from '~/domain/timeFormat';
+import { formatLocalTime } from '~/domain/timeFormat';
 import { radii, spacing } from '~/theme/tokens';
 
 import { usePolledDevice } from '../device/device';
@@ -28,7 +27,7 @@ export function StatusIsland({ topInset, onPress }: StatusIslandProps): ReactEle
     >
       {soundPlayer.activeLoops.length > 0 && <Icon name="volume-high" size={14} color="sunlight" />}
       <AppText variant="footnoteStrong" color="onSky">
-        {formatClockTime(toTimeOfDay(clock.getNow()), locale.settings.is24HourClock)}
+        {formatLocalTime(clock.getNow(), locale.settings.is24HourClock)}
       </AppText>
       {onPress && (
         <AppText variant="footnote" color="onSkyMuted">

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '~/components/Button';
+import { MS_PER_SECOND } from '~/domain/time';
 import { selectActiveWakeEvent } from '~/state/selectors';
 import type { FakeServices } from '~test/fakes/fakeServices';
 
@@ -15,7 +16,7 @@ function getSystemAlarmStatus({ alarmScheduler, clock }: FakeServices): string {
     return `${entries.size} scheduled`;
   }
   const remainingMs = retryAlarm.fireAt.getTime() - clock.getNow().getTime();
-  return `Rings again in ${Math.max(0, Math.ceil(remainingMs / 1000))} s`;
+  return `Rings again in ${Math.max(0, Math.ceil(remainingMs / MS_PER_SECOND))} s`;
 }
 
 export function AlarmControls(): ReactElement {

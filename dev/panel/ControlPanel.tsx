@@ -14,7 +14,7 @@ import { PhoneControls } from './PhoneControls';
 import { ScenarioList } from './ScenarioList';
 import { WindDownControls } from './WindDownControls';
 
-const TABS = ['Alarm', 'Blocking', 'Night', 'Phone', 'Scenarios'] as const;
+const TABS = ['Alarm', 'Blocker', 'Night', 'Phone', 'Scenarios'] as const;
 
 interface ControlPanelProps {
   onChangeColorScheme: (colorScheme: ColorScheme) => void;
@@ -52,8 +52,8 @@ export function ControlPanel({ onChangeColorScheme, onClose }: ControlPanelProps
       </View>
       <ScrollView key={activeTab} contentContainerStyle={styles.content}>
         {activeTab === 'Alarm' && <AlarmControls />}
-        {activeTab === 'Blocking' && <BlockerControls />}
-        {(activeTab === 'Alarm' || activeTab === 'Blocking') && <MissionControls />}
+        {activeTab === 'Blocker' && <BlockerControls />}
+        {(activeTab === 'Alarm' || activeTab === 'Blocker') && <MissionControls />}
         {activeTab === 'Night' && <WindDownControls />}
         {activeTab === 'Phone' && <PhoneControls onChangeColorScheme={onChangeColorScheme} />}
         {activeTab === 'Scenarios' ? <ScenarioList /> : <ClockControls />}

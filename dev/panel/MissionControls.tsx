@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import type { Exercise } from '~/domain/mission';
+import { type Exercise, EXERCISES } from '~/domain/mission';
 import type { RepSource } from '~/domain/reps/repDetector';
+import { MISSION_NAMES } from '~/features/mission/missionPresentation';
 import type { CameraSubject } from '~test/fakes/fakeScene';
 
 import { PanelButton } from './PanelButton';
@@ -16,11 +17,6 @@ const SUBJECTS: Record<string, CameraSubject> = {
 };
 const PLACEMENTS: Record<string, RepSource> = { 'Propped up': 'stationary', 'In hand': 'handheld' };
 const REP_COUNTS = { '1 rep': 1, '5 reps': 5, '15 reps': 15, '50 reps': 50 };
-const EXERCISES: Record<string, Exercise> = {
-  'Do squats': 'squat',
-  'Do jumping jacks': 'jumpingJack',
-  'Do push-ups': 'pushUp',
-};
 
 export function MissionControls(): ReactElement {
   const { scene } = usePolledDevice();
@@ -35,8 +31,12 @@ export function MissionControls(): ReactElement {
   return (
     <>
       <PanelSection title="Exercise">
-        {Object.entries(EXERCISES).map(([label, exercise]) => (
-          <PanelButton key={exercise} label={label} onPress={() => startSet(exercise)} />
+        {EXERCISES.map((exercise) => (
+          <PanelButton
+            key={exercise}
+            label={`Do ${MISSION_NAMES[exercise].toLowerCase()}`}
+            onPress={() => startSet(exercise)}
+          />
         ))}
       </PanelSection>
       <PanelChoice

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { PermissionKind, PermissionStatus } from '~/domain/permission';
+import { PERMISSION_KINDS, type PermissionStatus } from '~/domain/permission';
+import { PERMISSION_DETAILS } from '~/features/permissions/permissionPresentation';
 import type { ColorScheme } from '~/theme/colors';
 import { useTheme } from '~/theme/useTheme';
 
@@ -7,13 +8,6 @@ import { PanelChoice } from './PanelChoice';
 import { usePolledDevice } from '../device/device';
 import { applyInBackground } from '../device/deviceActions';
 
-export const PERMISSIONS: Record<string, PermissionKind> = {
-  Camera: 'camera',
-  Motion: 'motion',
-  Notifications: 'notifications',
-  'System alarms': 'alarms',
-  'Screen Time': 'screenTime',
-};
 const STATUSES: Record<string, PermissionStatus> = {
   'Not asked': 'undetermined',
   Allowed: 'granted',
@@ -36,10 +30,10 @@ export function PhoneControls({
 
   return (
     <>
-      {Object.entries(PERMISSIONS).map(([title, kind]) => (
+      {PERMISSION_KINDS.map((kind) => (
         <PanelChoice
           key={kind}
-          title={title}
+          title={PERMISSION_DETAILS[kind].name}
           options={STATUSES}
           value={permissions.statuses[kind]}
           onChange={(status) => updateFake(permissions.statuses, { [kind]: status })}

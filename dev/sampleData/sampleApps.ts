@@ -24,7 +24,7 @@ export const SAMPLE_APPS: (PickerItem & { category?: string })[] = [
   { name: 'Maps', icon: 'map' },
 ];
 
-/** One picker row that stands for more apps than the limit allows. */
+/** One picker row that selects more apps than the limit allows. */
 export const APP_BATCH = { name: '51 more apps', icon: 'apps', appCount: 51 } as const;
 
 /** A fake token lists the selected names, except for that of SAMPLE_BLOCK_CONFIG. */

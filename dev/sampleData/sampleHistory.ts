@@ -4,7 +4,6 @@ import type { LedgerEntry } from '~/domain/earnLedger';
 import type { NightEvent } from '~/domain/nightEvent';
 import {
   type DateTime,
-  SECONDS_PER_MINUTE,
   setTimeOfDay,
   type TimeOfDay,
   toDateTime,
@@ -13,6 +12,7 @@ import {
 import { createWakeEvent, type WakeEvent } from '~/domain/wakeEvent';
 import { DAYS_PER_WEEK } from '~/domain/weekdays';
 import type { StoredData } from '~/state/storageCatalog';
+import { buildLedgerEntry } from '~test/builders/blockerBuilders';
 
 import { SAMPLE_ALARMS } from './sampleAlarms';
 import { SAMPLE_NOW } from './sampleTime';
@@ -63,21 +63,12 @@ function buildNightEvent(daysAgo: number, isMissed: boolean): NightEvent {
 }
 
 function buildLedgerEntries(daysAgo: number): LedgerEntry[] {
-  const earnedMinutes = EARNED_MINUTES[daysAgo % 7] ?? 0;
-  const spentMinutes = (SPENT_MINUTES[daysAgo % 7] ?? 0) - (daysAgo === 0 ? BALANCE_MINUTES : 0);
+  const earnedMinutes = EARNED_MINUTES[daysAgo % DAYS_PER_WEEK] ?? 0;
+  const spentMinutes =
+    (SPENT_MINUTES[daysAgo % DAYS_PER_WEEK] ?? 0) - (daysAgo === 0 ? BALANCE_MINUTES : 0);
   return [
-    {
-      id: `credit-${daysAgo}`,
-      at: getSampleDateTime(daysAgo, '12:30'),
-      deltaSeconds: earnedMinutes * SECONDS_PER_MINUTE,
-      source: 'checkIn',
-    },
-    {
-      id: `debit-${daysAgo}`,
-      at: getSampleDateTime(daysAgo, '19:00'),
-      deltaSeconds: -spentMinutes * SECONDS_PER_MINUTE,
-      source: 'usage',
-    },
+    buildLedgerEntry(earnedMinutes, getSampleDateTime(daysAgo, '12:30')),
+    buildLedgerEntry(-spentMinutes, getSampleDateTime(daysAgo, '19:00')),
   ];
 }
 

@@ -3,9 +3,15 @@ import { MS_PER_MINUTE, MS_PER_SECOND, toDateTime } from '~/domain/time';
 import { buildLedgerEntry } from '~test/builders/blockerBuilders';
 import type { FakeDeviceOptions } from '~test/fakes/fakeServices';
 
-import { performReps } from './missionScenarios';
 import type { Scenario, ScenarioGroup } from './scenario';
-import { advanceClock, findByLabel, pressControl, typeText, waitForRender } from './userActions';
+import {
+  advanceClock,
+  findByLabel,
+  performReps,
+  pressControl,
+  typeText,
+  waitForRender,
+} from './userActions';
 import type { Device } from '../device/device';
 import { APP_BATCH } from '../sampleData/sampleApps';
 import {
@@ -120,7 +126,11 @@ export const BLOCKER_SCENARIOS: ScenarioGroup = {
   hardBlockEditorInvalid: buildBlockerScenario(
     buildDeviceBeforeWindow,
     /^Block hours/,
-    ...['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'],
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
     'Save',
   ),
   hardBlockConfirmation: buildBlockerScenario(

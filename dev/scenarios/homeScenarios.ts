@@ -5,7 +5,6 @@ import { buildSampleHistory } from '../sampleData/sampleHistory';
 
 export const HOME_SCENARIOS: ScenarioGroup = {
   homeEmpty: { buildDevice: buildEmptyDevice },
-  homeSharp: { buildDevice: buildSampleDevice },
   homeSteady: {
     buildDevice: () =>
       buildSampleDevice({

@@ -1,11 +1,8 @@
 import type { Alarm } from '~/domain/alarm';
-import type { Exercise } from '~/domain/mission';
-import { SET_LEAD_IN_MS } from '~test/fakes/fakeScene';
 import type { FakeDeviceOptions } from '~test/fakes/fakeServices';
-import { SIMULATED_REP_MS } from '~test/fakes/simulatedMovement';
 
 import type { ScenarioGroup } from './scenario';
-import { advanceClock, pressControl, waitForRender } from './userActions';
+import { advanceClock, performReps, pressControl, waitForSensors } from './userActions';
 import type { Device } from '../device/device';
 import { ringNextAlarm } from '../device/deviceActions';
 import { buildSampleAlarm, LONGEST_LABEL } from '../sampleData/sampleAlarms';
@@ -20,23 +17,6 @@ function buildRingingDevice(
     now: '2027-01-15T07:01:00',
     data: { alarms: [buildSampleAlarm(alarm)] },
   });
-}
-
-async function waitForSensors({ services }: Device): Promise<void> {
-  while (services.accelerometer.getListenerCount() === 0) await waitForRender();
-}
-
-/** Plays a set at once on the open exercise mission. */
-export async function performReps(
-  device: Device,
-  exercise: Exercise,
-  repCount: number,
-  options?: { isShallow: boolean },
-): Promise<void> {
-  await waitForSensors(device);
-  device.scene.setSubject('person');
-  device.scene.startSet(exercise, repCount, options);
-  await advanceClock(device, SET_LEAD_IN_MS + repCount * SIMULATED_REP_MS);
 }
 
 async function waitUntilStalled(device: Device): Promise<void> {

@@ -22,7 +22,6 @@ function buildOnboardingScenario(
 }
 
 export const ONBOARDING_SCENARIOS: ScenarioGroup = {
-  onboardingMorning: FRESH_INSTALL,
   onboardingDay: buildOnboardingScenario(['Continue']),
   onboardingNight: buildOnboardingScenario(['Continue', 'Continue']),
   onboardingCamera: buildOnboardingScenario(CAMERA_STEP_PATH),

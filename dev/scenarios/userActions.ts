@@ -1,3 +1,7 @@
+import type { Exercise } from '~/domain/mission';
+import { SET_LEAD_IN_MS } from '~test/fakes/fakeScene';
+import { SIMULATED_REP_MS } from '~test/fakes/simulatedMovement';
+
 import type { Device } from '../device/device';
 
 const RENDER_DELAY_MS = 80;
@@ -50,9 +54,26 @@ export async function typeText(label: string, text: string): Promise<void> {
   await waitForRender();
 }
 
-/** Plays `durationMs` of timers and sensor input at once. */
+/** Runs `durationMs` of timers and sensor input synchronously. */
 export async function advanceClock({ services }: Device, durationMs: number): Promise<void> {
   await waitForRender();
   services.clock.advanceBy(durationMs);
   await waitForRender();
+}
+
+export async function waitForSensors({ services }: Device): Promise<void> {
+  while (services.accelerometer.getListenerCount() === 0) await waitForRender();
+}
+
+/** Simulates `repCount` reps without delay on the open exercise mission. */
+export async function performReps(
+  device: Device,
+  exercise: Exercise,
+  repCount: number,
+  options?: { isShallow: boolean },
+): Promise<void> {
+  await waitForSensors(device);
+  device.scene.setSubject('person');
+  device.scene.startSet(exercise, repCount, options);
+  await advanceClock(device, SET_LEAD_IN_MS + repCount * SIMULATED_REP_MS);
 }

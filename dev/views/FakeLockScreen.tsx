@@ -7,6 +7,7 @@ import { FullScreenLayout } from '~/components/FullScreenLayout';
 import { Icon } from '~/components/Icon';
 import { toTimeOfDay } from '~/domain/time';
 import { getClockTimeParts } from '~/domain/timeFormat';
+import { formatAlarmLabel } from '~/features/alarms/alarmPresentation';
 import { spacing } from '~/theme/tokens';
 
 import { usePolledDevice } from '../device/device';
@@ -28,7 +29,7 @@ export function FakeLockScreen(): ReactElement | null {
             color={ringingAlarm ? 'morning' : 'textMuted'}
           />
           <AppText variant="cardTitle" color="textMuted" isCentered>
-            {ringingAlarm ? ringingAlarm.label || 'Alarm' : format(now, 'EEEE d MMMM')}
+            {ringingAlarm ? formatAlarmLabel(ringingAlarm.label) : format(now, 'EEEE d MMMM')}
           </AppText>
           <AppText variant="displayLarge">
             {getClockTimeParts(toTimeOfDay(now), locale.settings.is24HourClock).digits}

@@ -4,7 +4,7 @@ import type { AlarmSound } from '~/domain/alarm';
 
 import { usePolledDevice } from '../device/device';
 
-/** The sounds are mastered to wake someone, which is too loud at a desk. */
+/** Attenuates the alarm sounds, which peak near full scale. */
 const MAX_VOLUME = 0.3;
 
 const SOUND_MODULES: Record<AlarmSound, number> = {

@@ -4,12 +4,12 @@ import { ListGroup } from '~/components/ListGroup';
 import { ListRow } from '~/components/ListRow';
 import { Screen } from '~/components/Screen';
 import { Toggle } from '~/components/Toggle';
-import type { PermissionKind } from '~/domain/permission';
+import { PERMISSION_KINDS, type PermissionKind } from '~/domain/permission';
+import { PERMISSION_DETAILS } from '~/features/permissions/permissionPresentation';
 import { AppContextProvider } from '~/hooks/useAppContext';
 
 import { usePolledDevice } from '../device/device';
 import { applyInBackground } from '../device/deviceActions';
-import { PERMISSIONS } from '../panel/PhoneControls';
 
 /** Daymark's page in the system Settings app. It opens on each `openSettings` call. */
 export function FakeSystemSettings(): ReactElement | null {
@@ -33,13 +33,13 @@ export function FakeSystemSettings(): ReactElement | null {
           onBack={() => setCloseCount(openSettingsCount)}
         >
           <ListGroup>
-            {Object.entries(PERMISSIONS).map(([title, kind]) => (
+            {PERMISSION_KINDS.map((kind) => (
               <ListRow
                 key={kind}
-                title={title}
+                title={PERMISSION_DETAILS[kind].name}
                 accessory={
                   <Toggle
-                    label={title}
+                    label={PERMISSION_DETAILS[kind].name}
                     isOn={statuses[kind] === 'granted'}
                     onChange={(isOn) => setPermission(kind, isOn)}
                   />

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   dayPhase: DayPhase;
   title: string;
   message: string;
-  /** The action that fills the state. */
+  /** The action that creates the first record. */
   children?: ReactNode;
 }
 

@@ -13,7 +13,7 @@ export interface ScreenFrameProps {
   onBack?: () => void;
 }
 
-/** The background and top inset of a screen. Use it directly around a virtualised list. */
+/** The background and top inset of a screen. Use it directly around a virtualized list. */
 export function ScreenFrame({ children, onBack }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -24,7 +24,7 @@ interface SkyProps {
   /** The hill line, as a fraction of the parent's height. */
   horizonY: number;
   /** The sun or moon. `x` and `y` are fractions of the parent's size; `radius` is in points. */
-  celestialBody?: { x: number; y: number; radius: number; isRising?: boolean };
+  celestialBody: { x: number; y: number; radius: number; isRising?: boolean };
   /** False for a small sky, where a star beside text reads as punctuation. */
   hasStars?: boolean;
 }
@@ -54,20 +54,18 @@ export function Sky({
           </Svg>
         </View>
       </View>
-      {celestialBody && (
-        <View
-          style={[
-            styles.bodyAnchor,
-            { left: `${celestialBody.x * 100}%`, top: `${celestialBody.y * 100}%` },
-          ]}
-        >
-          <CelestialBody
-            kind={dayPhase === 'night' ? 'moon' : 'sun'}
-            radius={celestialBody.radius}
-            isRising={celestialBody.isRising}
-          />
-        </View>
-      )}
+      <View
+        style={[
+          styles.bodyAnchor,
+          { left: `${celestialBody.x * 100}%`, top: `${celestialBody.y * 100}%` },
+        ]}
+      >
+        <CelestialBody
+          kind={dayPhase === 'night' ? 'moon' : 'sun'}
+          radius={celestialBody.radius}
+          isRising={celestialBody.isRising}
+        />
+      </View>
       <View style={[styles.land, { top: `${horizonY * 100}%` }]}>
         <Svg
           width="100%"

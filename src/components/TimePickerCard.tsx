@@ -14,7 +14,7 @@ interface TimePickerCardProps {
   label: string;
   time: TimeOfDay;
   onChange: (time: TimeOfDay) => void;
-  caption?: string;
+  caption: string;
 }
 
 export function TimePickerCard({
@@ -33,11 +33,9 @@ export function TimePickerCard({
         onChange={onChange}
         colorScheme={colorScheme}
       />
-      {caption !== undefined && (
-        <AppText variant="footnote" color="textMuted" isCentered style={styles.caption}>
-          {caption}
-        </AppText>
-      )}
+      <AppText variant="footnote" color="textMuted" isCentered style={styles.caption}>
+        {caption}
+      </AppText>
     </Card>
   );
 }

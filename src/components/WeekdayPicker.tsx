@@ -12,8 +12,7 @@ import { PressableScale } from './PressableScale';
 interface WeekdayPickerProps {
   weekdays: readonly number[];
   firstWeekday: number;
-  /** Omit it for a read-only row. */
-  onChange?: (weekdays: number[]) => void;
+  onChange: (weekdays: number[]) => void;
 }
 
 export function WeekdayPicker({
@@ -26,7 +25,7 @@ export function WeekdayPicker({
 
   function toggleWeekday(weekday: number): void {
     haptics.playFeedback('selection');
-    onChange?.(
+    onChange(
       weekdays.includes(weekday)
         ? weekdays.filter((selected) => selected !== weekday)
         : [...weekdays, weekday].sort(),
@@ -43,7 +42,7 @@ export function WeekdayPicker({
             role="checkbox"
             aria-label={getWeekdayName(weekday)}
             aria-checked={isSelected}
-            disabled={!onChange}
+
             onPress={() => toggleWeekday(weekday)}
             style={[styles.day, isSelected && styles.selectedDay]}
           >

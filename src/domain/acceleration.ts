@@ -10,3 +10,8 @@ export interface AccelerationSample {
 export function getMagnitude({ x, y, z }: AccelerationSample): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
+
+/** Returns the magnitude of the difference between two samples, in g. */
+export function getSampleDistance(first: AccelerationSample, second: AccelerationSample): number {
+  return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
+}

@@ -19,12 +19,12 @@ import { DAYS_PER_WEEK } from './weekdays';
 
 /** Under Screen Time's limit of one week, also across a daylight saving change. */
 const USAGE_MONITOR_HOURS = 166;
-/** Minutes past the budget that shield again, in case the last minute's callback is lost. */
+/** Thresholds past the budget. Each shields again, in case the callback at the budget is lost. */
 const OVERRUN_MINUTES = [1, 2, 5];
-/** Usage minutes in a window that shield again, in case its start or an escape's end is lost. */
+/** Thresholds in a window. Each shields again, in case a start or escape-end callback is lost. */
 const WINDOW_THRESHOLD_MINUTES = [1, 5, ESCAPE_MINUTES + 1];
 
-/** What the system must do now, and from now on without the app. */
+/** The expected shield state, and the monitors that maintain it while the app is closed. */
 export interface BlockPlan {
   isShielded: boolean;
   monitors: BlockMonitor[];
@@ -120,6 +120,7 @@ function createHardBlockMonitors(settings: WindowSettings, state: WindowState): 
     return settings.weekdays.map((weekday) => createWindowMonitor(settings, weekday));
   }
   const { window, escapeUse, escapeEnd } = state;
+  // The escaped window's start and threshold callbacks must not shield before `escapeEnd`.
   const windowMonitors = settings.weekdays.map((weekday) =>
     createWindowMonitor(
       settings,

@@ -3,8 +3,8 @@ import { min } from 'date-fns/min';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import type { Alarm } from './alarm';
-import { listOccurrences } from './alarmSchedule';
-import { type Checkpoint, getDueIntervalStart } from './checkpoint';
+import { isOneTimeAlarm, listOccurrences } from './alarmSchedule';
+import { type Checkpoint, getAdjustedCheckpointTime, getDueIntervalStart } from './checkpoint';
 import { toDateTime } from './time';
 import { createWakeEvent, WAKE_TIMEOUT_MINUTES, type WakeEvent } from './wakeEvent';
 
@@ -18,7 +18,7 @@ export function clampActiveSince(
   current: Checkpoint,
 ): Alarm {
   if (previous === null) return alarm;
-  const previousTime = getDueIntervalStart(previous, current, Infinity);
+  const previousTime = getAdjustedCheckpointTime(previous, current);
   const wasSetBack = previousTime.getTime() < previous.epochMs;
   return wasSetBack && previousTime < new Date(alarm.activeSince)
     ? { ...alarm, activeSince: toDateTime(previousTime) }
@@ -60,4 +60,21 @@ export function appendWakeEvents(
     (first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt),
   );
   return newEvents.length === 0 ? wakeEvents : [...wakeEvents, ...newEvents];
+}
+
+/** Disables each one-time alarm that has an event in `dueEvents`. Returns `alarms` itself if none has. */
+export function disableFiredAlarms(alarms: Alarm[], dueEvents: readonly WakeEvent[]): Alarm[] {
+  function hasFired(alarm: Alarm): boolean {
+    return (
+      alarm.enabled &&
+      isOneTimeAlarm(alarm) &&
+      dueEvents.some((event) => event.alarmId === alarm.id)
+    );
+  }
+  if (!alarms.some(hasFired)) return alarms;
+  return alarms.map((alarm) =>
+    hasFired(alarm)
+      ? { ...alarm, enabled: false, systemAlarmId: null, refusalReason: null }
+      : alarm,
+  );
 }

@@ -1,4 +1,4 @@
-import type { AccelerationSample } from './acceleration';
+import { type AccelerationSample, getSampleDistance } from './acceleration';
 import { MS_PER_SECOND } from './time';
 
 export const FACE_DOWN_SECONDS = 10;
@@ -11,7 +11,7 @@ const FILTER_SAMPLE_COUNT = 9;
 const MAX_REST_DEVIATION = 0.04;
 /** The time at rest after which the countdown is reported as started. It counts towards the total. */
 const SETTLE_MS = 500;
-/** For this long after the start, the start haptic shakes the phone, so samples are ignored. */
+/** For this long after the start, the start haptic vibrates the device, so samples are ignored. */
 const HAPTIC_BLANKING_MS = 400;
 /** A longer gap between samples could hide a lift. */
 const MAX_SAMPLE_GAP_MS = 1000;
@@ -25,10 +25,6 @@ function getMedianSample(
     return values[Math.floor(values.length / 2)] ?? 0;
   }
   return { timestampMs, x: getMedian('x'), y: getMedian('y'), z: getMedian('z') };
-}
-
-function getDeviation(sample: AccelerationSample, baseline: AccelerationSample): number {
-  return Math.hypot(sample.x - baseline.x, sample.y - baseline.y, sample.z - baseline.z);
 }
 
 /** An interval in which the phone lies face down without moving. */
@@ -49,7 +45,10 @@ function updateRestInterval(
     return restInterval;
   }
   if (sample.z < MIN_FACE_DOWN_Z) return null;
-  if (restInterval === null || getDeviation(sample, restInterval.baseline) > MAX_REST_DEVIATION) {
+  if (
+    restInterval === null ||
+    getSampleDistance(sample, restInterval.baseline) > MAX_REST_DEVIATION
+  ) {
     return { startMs: sample.timestampMs, baseline: sample, hasSettled: false };
   }
   if (restInterval.hasSettled || sample.timestampMs - restInterval.startMs < SETTLE_MS) {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-export const MISSION_TYPES = ['squat', 'jumpingJack', 'pushUp', 'waterPhoto'] as const;
+export const EXERCISES = ['squat', 'jumpingJack', 'pushUp'] as const;
+export type Exercise = (typeof EXERCISES)[number];
+
+export const MISSION_TYPES = [...EXERCISES, 'waterPhoto'] as const;
 export const missionTypeSchema = z.enum(MISSION_TYPES);
 export type MissionType = z.infer<typeof missionTypeSchema>;
-export type Exercise = Exclude<MissionType, 'waterPhoto'>;
 
 export const MIN_REP_TARGET = 5;
 export const MAX_REP_TARGET = 50;
@@ -15,7 +17,7 @@ export interface Mission {
   repTarget: number;
 }
 
-/** The mission being performed and its counted reps; 0 for a water photo and for the hold. */
+/** The mission being performed and its counted reps; 0 for a water photo and in hold mode. */
 export interface MissionAttempt {
   missionType: MissionType;
   repsDone: number;

@@ -37,3 +37,14 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns the message for a `text` of more than `maxLength` characters, or null within the limit. */
+export function getMaxLengthError(
+  text: string,
+  maxLength: number,
+  fieldName: string,
+): string | null {
+  const length = countCharacters(text);
+  if (length <= maxLength) return null;
+  return `Use ${maxLength} characters or fewer. This ${fieldName} has ${length}.`;
+}

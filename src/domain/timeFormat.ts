@@ -1,11 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import {
+  type DateTime,
+  getRecordedTime,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
   parseTimeOfDay,
   SECONDS_PER_MINUTE,
   type TimeOfDay,
+  toTimeOfDay,
 } from './time';
 import { getWeekdayName } from './weekdays';
 
@@ -32,6 +35,16 @@ export function getClockTimeParts(time: TimeOfDay, is24HourClock: boolean): Cloc
 export function formatClockTime(time: TimeOfDay, is24HourClock: boolean): string {
   const { digits, period } = getClockTimeParts(time, is24HourClock);
   return period === null ? digits : `${digits} ${period}`;
+}
+
+/** Formats the time of `date` in the current time zone. */
+export function formatLocalTime(date: Date, is24HourClock: boolean): string {
+  return formatClockTime(toTimeOfDay(date), is24HourClock);
+}
+
+/** Formats the time of `dateTime` in the time zone in which it was recorded. */
+export function formatRecordedTime(dateTime: DateTime, is24HourClock: boolean): string {
+  return formatClockTime(getRecordedTime(dateTime), is24HourClock);
 }
 
 /** Returns the two largest units: "45 min", "9 h 20 min", "8 h" or "2 d 3 h". */
@@ -66,7 +79,7 @@ export function formatMinutesAndSeconds(totalSeconds: number): string {
 
 /** Names a `date` within the next week: "Today", "Tomorrow" or its weekday. */
 export function formatUpcomingDay(date: Date, now: Date): string {
-  return (
-    ['Today', 'Tomorrow'][differenceInCalendarDays(date, now)] ?? getWeekdayName(date.getDay())
-  );
+  const dayOffset = differenceInCalendarDays(date, now);
+  if (dayOffset === 0) return 'Today';
+  return dayOffset === 1 ? 'Tomorrow' : getWeekdayName(date.getDay());
 }

@@ -5,7 +5,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import { z } from 'zod';
 
 import { computeBalanceSeconds, type LedgerEntry } from './earnLedger';
-import { dateTimeSchema, SECONDS_PER_MINUTE, toDateTime } from './time';
+import { dateTimeSchema, SECONDS_PER_MINUTE, toDateTime, toWholeMinutes } from './time';
 
 /** How long before its due time a Screen Time callback is still valid. */
 const CALLBACK_TOLERANCE_SECONDS = 30;
@@ -47,8 +47,8 @@ export function listBudgetMinutes(session: UsageSession): number[] {
 }
 
 /**
- * Returns a second count of the same budget, from the earliest time at which `session` can be spent.
- * It ends a session whose thresholds fired before that time, since those do not fire again.
+ * Returns a session with the same budget that starts at the earliest time at which `session` can be
+ * spent. It shields if the thresholds of `session` fired early, since those do not fire again.
  */
 export function getBackupSession(session: UsageSession): UsageSession {
   const startedAt = toDateTime(addMinutes(session.startedAt, session.budgetMinutes));
@@ -132,7 +132,7 @@ export function planNextSession(
   balanceSeconds: number,
   now: Date,
 ): Omit<UsageSession, 'id'> | null {
-  const budgetMinutes = Math.ceil(balanceSeconds / SECONDS_PER_MINUTE);
+  const budgetMinutes = toWholeMinutes(balanceSeconds);
   const nextSession = {
     startedAt: toDateTime(now),
     budgetMinutes,

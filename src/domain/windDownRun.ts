@@ -2,7 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { z } from 'zod';
 
-import { type Checkpoint, getDueIntervalStart } from './checkpoint';
+import { type Checkpoint, getAdjustedCheckpointTime } from './checkpoint';
 import { dateTimeSchema, type LocalDate, localDateSchema, toDateTime } from './time';
 import { windDownSchema } from './windDown';
 
@@ -44,7 +44,7 @@ export function compensateClockChange(
   current: Checkpoint,
 ): WindDownRun {
   if (previous === null) return run;
-  const offsetMs = getDueIntervalStart(previous, current, Infinity).getTime() - previous.epochMs;
+  const offsetMs = getAdjustedCheckpointTime(previous, current).getTime() - previous.epochMs;
   if (offsetMs === 0) return run;
   return { ...run, stepStartedAt: toDateTime(addMilliseconds(run.stepStartedAt, offsetMs)) };
 }

@@ -10,7 +10,7 @@ import { WeekdayPicker } from '~/components/WeekdayPicker';
 import { ESCAPE_MINUTES } from '~/domain/escapeUse';
 import { formatClockTime } from '~/domain/timeFormat';
 import { useWindowEditor } from '~/features/blocker/hardBlock/useWindowEditor';
-import { formatWindowLength } from '~/features/blocker/selection/selectionPresentation';
+import { formatWindowLength } from '~/features/blocker/hardBlock/windowPresentation';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { RootScreenProps } from '~/navigation/routeTypes';
 

@@ -7,11 +7,10 @@ import { SkyHeader } from '~/components/SkyHeader';
 import { getHistoryDay } from '~/domain/history';
 import {
   formatEscapeTitle,
-  formatMinutes,
   presentDayHeader,
-  presentNight,
   presentWakeEvent,
-} from '~/features/history/dayPresentation';
+} from '~/features/history/dayDetailPresentation';
+import { formatMinutes, presentNight } from '~/features/history/dayPresentation';
 import { OutcomeMark } from '~/features/history/OutcomeMark';
 import { RecordRow } from '~/features/history/RecordRow';
 import { useHistoryRecords } from '~/features/history/useHistoryRecords';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MissionAttempt } from '~/domain/mission';
-import { toTimeOfDay } from '~/domain/time';
-import { formatClockTime } from '~/domain/timeFormat';
+import { formatLocalTime } from '~/domain/timeFormat';
 import { MissionView } from '~/features/mission/MissionView';
 import { useReduceAlarmVolume } from '~/features/wake/AlarmSoundProvider';
 import { completeWakeMission } from '~/features/wake/completeWakeMission';
@@ -17,7 +16,7 @@ export function WakeMissionScreen(): ReactElement | null {
   const event = useAppStore(selectActiveWakeEvent);
   const { is24HourClock } = useAppStore((state) => state.localeSettings);
   const reduceAlarmVolume = useReduceAlarmVolume();
-  const time = formatClockTime(toTimeOfDay(useNow()), is24HourClock);
+  const time = formatLocalTime(useNow(), is24HourClock);
   if (event === null) return null;
 
   function handleProgress(attempt: MissionAttempt): void {

@@ -26,7 +26,7 @@ export function WindDownRunScreen({ navigation }: RootScreenProps<'WindDownRun'>
     if (runResult !== null) setResult(runResult);
   }
 
-  /** A run that counts keeps its timers, and the tab offers to continue it. */
+  /** Discards a practice run. A run with a `nightDate` continues, and the tab can reopen it. */
   function closeRun(): void {
     if (run?.nightDate === null) discardRun(context);
     navigation.goBack();

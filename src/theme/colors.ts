@@ -24,7 +24,6 @@ const lightPalette = {
   onSkyFill: '#FFFDF924',
   onSkyInverse: '#1B1F27',
   sunlight: '#FFCF8B',
-  scrim: '#0E1218B8',
 };
 
 export type Palette = typeof lightPalette;

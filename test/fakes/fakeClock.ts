@@ -21,7 +21,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** Creates a clock that moves only when it is told to. Its time zone is that of the process. */
+/** Creates a clock that advances only through its methods. Its time zone is that of the process. */
 export function createFakeClock(start: Date | string): FakeClock {
   const timers = new Set<Timer>();
   let elapsedMs = 0;

@@ -7,7 +7,7 @@ import type { FakeServices } from './fakeServices';
 import { buildFaceDownSample, type Disturbances } from './simulatedFaceDown';
 import { buildHandheldSample, buildPoseFrame, SIMULATED_REP_MS } from './simulatedMovement';
 
-/** The rest before a set, in which the counter sees the start position. */
+/** The delay before a set, in which the counter receives the start position. */
 export const SET_LEAD_IN_MS = 600;
 const SHALLOW_AMPLITUDE = 0.4;
 const SHALLOW_PEAK_PHASE = 0.2;
@@ -20,11 +20,11 @@ export interface FakeScene {
   setPhonePlacement(placement: RepSource): void;
   getSubject(): CameraSubject;
   setSubject(subject: CameraSubject): void;
-  /** Starts a set that plays out as the clock advances. */
+  /** Starts a set that progresses as the clock advances. */
   startSet(exercise: Exercise, repCount: number, options?: { isShallow: boolean }): void;
   getPoseFrame(timestampMs: number): PoseFrame;
   isFaceDown(): boolean;
-  /** While the phone is face down, its accelerometer picks up each haptic that the app plays. */
+  /** While the phone is face down, its accelerometer registers each haptic that the app plays. */
   layFaceDown(): void;
   /** Turns the phone upright. */
   liftPhone(): void;

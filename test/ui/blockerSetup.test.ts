@@ -56,7 +56,7 @@ describe('choosing apps', () => {
 
     await chooseApps({ selectionToken: 'news', appCount: 51 });
 
-    expect(screen.getByText(/^You chose 51 apps, .* Pick whole categories/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You chose 51 apps, .* Choose whole categories/)).toBeOnTheScreen();
     expect(blockEnforcer.selectionToken).toBe('feed,clips');
     expect(blockEnforcer.isShieldActive()).toBe(true);
   });

@@ -43,7 +43,7 @@ it('acceptance 8: opens the apps for 10 minutes, and refuses a second attempt in
 
 it.each([
   ['Too short', 'Write at least 10 characters first.'],
-  ['a'.repeat(205), 'Keep it to 200 characters. That’s 5 characters too many.'],
+  ['a'.repeat(205), 'Use 200 characters or fewer. This reason has 205.'],
 ])('does not start the hold with invalid reason %#', async (reason, expected) => {
   const app = await openEscapeForm({ reason });
 

@@ -1,21 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { EXERCISES } from '~/domain/mission';
+
 import { fakeViews } from './fakeViews';
 import { pressControl, renderAppOn, runAndFlush } from './renderApp';
 import { renderRingingAlarm } from './renderRingingAlarm';
 
 describe('counting', () => {
-  it.each(['squat', 'jumpingJack', 'pushUp'])(
-    'counts %s reps from a stationary phone',
-    async (missionType) => {
-      const { performReps } = await renderRingingAlarm({ missionType });
+  it.each(EXERCISES)('counts %s reps from a stationary phone', async (missionType) => {
+    const { performReps } = await renderRingingAlarm({ missionType });
 
-      await performReps(missionType, 6);
+    await performReps(missionType, 6);
 
-      expect(screen.getByText('6 / 15')).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByText('6 / 15')).toBeOnTheScreen();
+  });
 
   it('plays a haptic and a tick for each rep', async () => {
     const { services, performReps } = await renderRingingAlarm();

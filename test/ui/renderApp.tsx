@@ -56,7 +56,7 @@ export async function renderAppOn(services: FakeServices, views = fakeViews) {
   };
 }
 
-/** Renders the whole app on new fakes, past onboarding unless `options.data` says otherwise. */
+/** Renders the whole app on new fakes, past onboarding unless `options.data` overrides that. */
 export function renderApp(options: FakeDeviceOptions = {}, views = fakeViews) {
   const data = { hasCompletedOnboarding: true, ...options.data };
   return renderAppOn(createFakeServices({ ...options, data }), views);

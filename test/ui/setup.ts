@@ -2,5 +2,5 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
-// Holds back library timers and animation frames. The app's own timers run on the fake clock.
+// Suspends library timers and animation frames. The app's own timers run on the fake clock.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });

@@ -1,4 +1,4 @@
-import { type AccelerationSample, getMagnitude } from '../acceleration';
+import { type AccelerationSample, getMagnitude, getSampleDistance } from '../acceleration';
 import { interpolateValue } from './geometry';
 
 /** Time constant of the low-pass filter that removes floor, speaker and haptic vibration. */
@@ -33,10 +33,6 @@ function smoothSample(previous: AccelerationSample, next: AccelerationSample): A
   };
 }
 
-function getDifference(first: AccelerationSample, second: AccelerationSample): number {
-  return Math.hypot(first.x - second.x, first.y - second.y, first.z - second.z);
-}
-
 /** Distinguishes the sustained movement of a handheld device from vibration, which averages to 0. */
 export function createDeviceMotion(): DeviceMotion {
   let smoothed: AccelerationSample | null = null;
@@ -54,14 +50,14 @@ export function createDeviceMotion(): DeviceMotion {
       if (Math.abs(getMagnitude(smoothed) - 1) > EXERCISE_THRESHOLD_G) {
         lastVerticalMovementMs = nowMs;
       }
-      if (getDifference(smoothed, reference) < MOVEMENT_THRESHOLD_G) lastAtReferenceMs = nowMs;
+      if (getSampleDistance(smoothed, reference) < MOVEMENT_THRESHOLD_G) lastAtReferenceMs = nowMs;
       if (nowMs - lastAtReferenceMs < MIN_MOVEMENT_MS) return false;
 
       reference = smoothed;
       lastAtReferenceMs = nowMs;
       lastMovementMs = nowMs;
       // The filter lags, so the device may already have come to rest at its new angle.
-      return getDifference(sample, smoothed) >= MOVEMENT_THRESHOLD_G;
+      return getSampleDistance(sample, smoothed) >= MOVEMENT_THRESHOLD_G;
     },
     isHandheld: () => nowMs - lastMovementMs < HANDHELD_TIMEOUT_MS,
     isMovingVertically: () => nowMs - lastVerticalMovementMs < HANDHELD_TIMEOUT_MS,

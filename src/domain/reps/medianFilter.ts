@@ -11,7 +11,7 @@ export function createMedianFilter(): (sample: DepthSample) => DepthSample {
     samples = [...samples.slice(-2), sample].filter(
       ({ timestampMs }) => sample.timestampMs - timestampMs <= MAX_WINDOW_MS,
     );
-    const [, median, maximum] = [...samples].sort((first, second) => first.depth - second.depth);
-    return median && maximum ? median : sample;
+    if (samples.length < 3) return sample;
+    return [...samples].sort((first, second) => first.depth - second.depth)[1] ?? sample;
   };
 }

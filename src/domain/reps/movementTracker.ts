@@ -58,7 +58,7 @@ function extendMovement(movement: Movement, sample: DepthSample): Movement {
 
 function hasEnded({ peak, end, amplitude }: Movement, limits: MovementLimits): boolean {
   const returnDistance = peak.depth - end.depth;
-  // The start position's depth shifts when the person turns, so `start` may be out of reach.
+  // The start position's depth shifts when the person turns, so `start.depth` may not recur.
   const isBackAtStart = end.depth <= limits.maxStartDepth && returnDistance >= limits.minAmplitude;
   return isBackAtStart || returnDistance >= RETURN_FRACTION * amplitude;
 }

@@ -50,7 +50,7 @@ function isRepAttempt(rule: ExerciseRule, { start, end, amplitude }: Movement): 
   );
 }
 
-/** Counts reps of `exercise` seen by a stationary camera, in constant time and memory a frame. */
+/** Counts reps of `exercise` seen by a stationary camera, in constant time and memory per frame. */
 export function createPoseCounter(exercise: Exercise): PoseCounter {
   const rule = EXERCISE_RULES[exercise];
   const filterSample = createMedianFilter();

@@ -8,7 +8,7 @@ import { useAppStore } from '~/hooks/useAppStore';
 import { listAlarmIssues } from './alarmIssues';
 import { resolveAlarmIssue } from './resolveAlarmIssue';
 
-/** One banner, with its fix, per reason that one of `alarms` would not ring or could not be stopped. */
+/** One banner, with its recovery action, per AlarmIssue of `alarms`. */
 export function AlarmIssueBanners({ alarms }: { alarms: readonly Alarm[] }): ReactNode {
   const context = useAppContext();
   const permissions = useAppStore((state) => state.permissions);

@@ -38,7 +38,7 @@ export function NextAlarmCard(): ReactElement {
           </AppText>
           <AppText variant="secondary" color="onSky">
             {alarms.length === 0
-              ? 'Pick a time, and a mission to stop it.'
+              ? 'Choose a time, and a mission to stop it.'
               : 'All your alarms are off.'}
           </AppText>
         </View>

@@ -5,7 +5,7 @@ import {
   MIN_REP_TARGET,
   repTargetSchema,
 } from '~/domain/mission';
-import { countCharacters, normalizeText, parseWholeNumber } from '~/domain/text';
+import { getMaxLengthError, normalizeText, parseWholeNumber } from '~/domain/text';
 
 import type { AlarmSettings } from './alarmActions';
 
@@ -37,7 +37,6 @@ export function parseAlarmDraft({ repTargetText, ...draft }: AlarmDraft): Parsed
   const repTarget = repTargetSchema.safeParse(parseWholeNumber(repTargetText)).data;
   // The water photo hides the rep input, so its text must not block a save.
   const isRepTargetValid = repTarget !== undefined || draft.missionType === 'waterPhoto';
-  const labelLength = countCharacters(draft.label);
   return {
     settings: {
       ...draft,
@@ -45,9 +44,6 @@ export function parseAlarmDraft({ repTargetText, ...draft }: AlarmDraft): Parsed
       label: normalizeText(draft.label),
     },
     repTargetError: isRepTargetValid ? null : `Choose ${MIN_REP_TARGET} to ${MAX_REP_TARGET} reps.`,
-    labelError:
-      labelLength <= MAX_LABEL_LENGTH
-        ? null
-        : `Use ${MAX_LABEL_LENGTH} characters or fewer. This label has ${labelLength}.`,
+    labelError: getMaxLengthError(draft.label, MAX_LABEL_LENGTH, 'label'),
   };
 }

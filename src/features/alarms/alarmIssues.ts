@@ -16,7 +16,7 @@ const REFUSAL_ISSUES: Record<RefusalReason, Omit<AlarmIssue, 'title'>> = {
     permissionKinds: ['alarms', 'notifications'],
   },
   limitReached: {
-    message: 'Your iPhone has no room for more. Turn off another alarm, or pick fewer days.',
+    message: 'Your iPhone has no room for more. Turn off another alarm, or choose fewer days.',
     actionLabel: 'Try again',
     permissionKinds: [],
   },

@@ -18,6 +18,10 @@ const REFUSAL_SUMMARIES: Record<RefusalReason, string> = {
   systemError: 'Not scheduled: iOS didn’t accept it',
 };
 
+export function formatAlarmLabel(label: string): string {
+  return label === '' ? 'Alarm' : label;
+}
+
 interface AlarmRowPresentation {
   label: string;
   timeParts: ClockTimeParts;
@@ -32,7 +36,7 @@ export function presentAlarmRow(
   { is24HourClock, firstWeekday }: LocaleSettings,
 ): AlarmRowPresentation {
   return {
-    label: alarm.label === '' ? 'Alarm' : alarm.label,
+    label: formatAlarmLabel(alarm.label),
     timeParts: getClockTimeParts(alarm.time, is24HourClock),
     time: formatClockTime(alarm.time, is24HourClock),
     mission: formatMission(alarm),
@@ -71,7 +75,7 @@ export function presentNextAlarm(
   };
 }
 
-/** Summarises when the next alarm that the system accepted will ring. */
+/** Summarizes when the next alarm that the system accepted will ring. */
 export function formatAlarmsSummary(alarms: readonly Alarm[], now: Date): string {
   if (alarms.length === 0) return 'No snooze, no shortcuts';
   const nearest = findNearestOccurrence(

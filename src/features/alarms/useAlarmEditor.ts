@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { MAX_ALARM_COUNT } from '~/domain/alarm';
 import { useAppContext } from '~/hooks/useAppContext';
-import { useAppStore } from '~/hooks/useAppStore';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 
 import { canSaveAlarm, deleteAlarm, saveAlarm } from './alarmActions';
@@ -22,8 +21,8 @@ interface AlarmEditor extends ReturnType<typeof parseAlarmDraft> {
 /** Holds the draft of the alarm `alarmId`, or of a new alarm if it is null. */
 export function useAlarmEditor(alarmId: string | null): AlarmEditor {
   const context = useAppContext();
-  // The alarms as they were on open, so that the closing sheet does not react to its own save.
-  const [alarms] = useState(useAppStore((state) => state.alarms));
+  // Read once, so that the closing sheet does not react to its own save.
+  const [alarms] = useState(context.store.getState().alarms);
   const alarm = alarms.find(({ id }) => id === alarmId);
   const initialDraft = createAlarmDraft(alarm);
   const [draft, setDraft] = useState(initialDraft);

@@ -3,13 +3,13 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { IconName } from '~/components/Icon';
 import type { BlockRecords, BlockState } from '~/domain/blockState';
 import type { EscapeUse } from '~/domain/escapeUse';
-import { SECONDS_PER_MINUTE, toTimeOfDay } from '~/domain/time';
+import { SECONDS_PER_MINUTE } from '~/domain/time';
 import {
-  formatClockTime,
+  formatLocalTime,
   formatMinutesAndSeconds,
   formatTimeUntil,
-  shortenDuration,
   formatUpcomingDay,
+  shortenDuration,
 } from '~/domain/timeFormat';
 import type { UsageSession } from '~/domain/usageSession';
 import type { Tone } from '~/theme/colors';
@@ -69,7 +69,7 @@ export function presentStatusBadge({ state, enforcement }: BlockStatus): StatusB
 }
 
 export function formatStatusTime(date: Date, { is24HourClock }: BlockStatus): string {
-  return formatClockTime(toTimeOfDay(date), is24HourClock);
+  return formatLocalTime(date, is24HourClock);
 }
 
 function formatRingDuration(target: Date, now: Date): string {

@@ -6,7 +6,7 @@ import type { AppState } from '~/state/appStore';
 
 const computeBalanceSecondsMemoized = memoizeOne(computeBalanceSeconds);
 
-/** Whether the system follows the rules. */
+/** Whether Screen Time enforces the stored settings. */
 export type Enforcement = 'enforced' | 'permissionMissing' | 'failed';
 
 export function selectBalanceSeconds(state: AppState): number {

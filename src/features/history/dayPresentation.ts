@@ -3,14 +3,10 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { EscapeUse } from '~/domain/escapeUse';
 import type { HistoryDay } from '~/domain/history';
 import { formatCount } from '~/domain/text';
-import { type DateTime, getRecordedTime, type LocalDate, toWholeMinutes } from '~/domain/time';
-import { formatClockTime } from '~/domain/timeFormat';
-import type { WakeEvent } from '~/domain/wakeEvent';
-import { formatMission } from '~/features/mission/missionPresentation';
-import { formatCompletion } from '~/features/wake/wakePresentation';
+import { type LocalDate, toWholeMinutes } from '~/domain/time';
+import { formatRecordedTime } from '~/domain/timeFormat';
 
 export const NO_DATA_TEXT = '–';
 
@@ -31,18 +27,14 @@ export interface DayPresentation {
   accessibilityLabel: string;
 }
 
-function formatRecordedTime(dateTime: DateTime, is24HourClock: boolean): string {
-  return formatClockTime(getRecordedTime(dateTime), is24HourClock);
-}
-
 /** Returns "Today", "Yesterday" or "Tue 12 Jan", with the year if it differs from that of `today`. */
 function formatDayTitle(date: LocalDate, today: LocalDate): string {
   const dayStart = parseISO(date);
   const todayStart = parseISO(today);
-  return (
-    ['Today', 'Yesterday'][differenceInCalendarDays(todayStart, dayStart)] ??
-    format(dayStart, isSameYear(dayStart, todayStart) ? 'EEE d MMM' : 'EEE d MMM yyyy')
-  );
+  const daysAgo = differenceInCalendarDays(todayStart, dayStart);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return format(dayStart, isSameYear(dayStart, todayStart) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
 function presentMorning(
@@ -102,28 +94,4 @@ export function presentDay(
     .filter((sentence) => sentence !== null)
     .join('. ');
   return { title, morning, night, minutes, escapes, accessibilityLabel };
-}
-
-export function presentDayHeader(date: LocalDate): { title: string; subtitle: string } {
-  const dayStart = parseISO(date);
-  return { title: format(dayStart, 'EEEE'), subtitle: format(dayStart, 'd MMMM yyyy') };
-}
-
-function formatSkippedMission(event: WakeEvent): string {
-  const progress = event.repsDone > 0 ? ` after ${formatCount(event.repsDone, 'rep')}` : '';
-  return `${formatMission(event)}, skipped${progress}`;
-}
-
-export function presentWakeEvent(
-  event: WakeEvent,
-  is24HourClock: boolean,
-): OutcomePresentation & { title: string } {
-  const title = `${formatRecordedTime(event.scheduledAt, is24HourClock)} · ${event.label || 'Alarm'}`;
-  return event.outcome === 'completed'
-    ? { title, status: 'completed', label: formatCompletion(event, is24HourClock) }
-    : { title, status: 'failed', label: formatSkippedMission(event) };
-}
-
-export function formatEscapeTitle({ at }: EscapeUse, is24HourClock: boolean): string {
-  return `${formatRecordedTime(at, is24HourClock)} · Escape hatch`;
 }

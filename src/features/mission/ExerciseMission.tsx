@@ -24,7 +24,7 @@ import type { SharedMissionProps } from './missionProps';
 import { SkeletonOverlay } from './SkeletonOverlay';
 import { useHasStalled } from './useHasStalled';
 
-/** The coaching figure covers the preview, so it is hidden while the person frames their body. */
+/** The hints that show CoachCard. It covers the preview, which the other hints need visible. */
 const COACHED_HINTS: MissionHint[] = ['personAbsent', 'wrongPosture', 'startHandheld', 'tooGentle'];
 
 interface ExerciseMissionProps extends SharedMissionProps {
@@ -32,7 +32,7 @@ interface ExerciseMissionProps extends SharedMissionProps {
   repTarget: number;
   initialRepsDone: number;
   onProgress: (repsDone: number) => void;
-  /** `repsDone` is 0 after the hold. */
+  /** `repsDone` is 0 in hold mode. */
   onComplete: (repsDone: number) => void;
 }
 

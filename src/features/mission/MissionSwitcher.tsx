@@ -30,7 +30,7 @@ export function MissionSwitcher({
       <FullScreenLayout>
         <View style={styles.content}>
           <AppText variant="title" role="heading">
-            Pick another mission
+            Choose a mission
           </AppText>
           <AppText color="textMuted" style={styles.message}>
             It starts from zero. Finish it in full.

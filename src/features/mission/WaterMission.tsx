@@ -35,6 +35,7 @@ export function WaterMission({ onComplete, ...sharedProps }: WaterMissionProps):
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isVerifying, setIsVerifying] = useState(false);
   const [rejectionCount, setRejectionCount] = useState(0);
+  // A photo has no partial progress, so `progressCount` is constant.
   const hasStalled = useHasStalled(camera.handle !== null, 0);
   if (isVerifying && camera.handle === null) setIsVerifying(false);
 

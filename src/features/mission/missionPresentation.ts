@@ -53,7 +53,7 @@ export function formatMission({ missionType, repTarget }: Mission): string {
   return missionType === 'waterPhoto' ? name : `${repTarget} ${name.toLowerCase()}`;
 }
 
-/** Like formatMission. An exercise completed with 0 reps was the hold. */
+/** Like formatMission. An exercise completed with 0 reps was in hold mode. */
 export function formatCompletedAttempt({ missionType, repsDone }: MissionAttempt): string {
   const isHoldMode = missionType !== 'waterPhoto' && repsDone === 0;
   return isHoldMode

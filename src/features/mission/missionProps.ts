@@ -1,7 +1,7 @@
 /** The props that MissionView passes on to the layout of every mission type. */
 export interface SharedMissionProps {
   title: string;
-  /** Omitted for a wake mission, which has no way to close. */
+  /** Omitted for a wake mission, which cannot be closed. */
   onClose?: () => void;
   onRequestSwitch: () => void;
 }

@@ -20,6 +20,7 @@ export async function requestPermissions(
     }
   } catch (error) {
     await reconcileState(context);
+    // Recorded after reconcileState, whose own permissions step would clear it from `stepErrors`.
     await runStep(context, 'permissions', () => Promise.reject(error));
     return;
   }

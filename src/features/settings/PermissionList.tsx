@@ -2,22 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { ListGroup } from '~/components/ListGroup';
 import { ListRow } from '~/components/ListRow';
-import type { PermissionKind } from '~/domain/permission';
-import { toTimeOfDay } from '~/domain/time';
-import { formatClockTime } from '~/domain/timeFormat';
+import { PERMISSION_KINDS } from '~/domain/permission';
+import { formatLocalTime } from '~/domain/timeFormat';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { useAppContext } from '~/hooks/useAppContext';
 import { useAppStore } from '~/hooks/useAppStore';
 
 import { PermissionRow } from './PermissionRow';
-
-const PERMISSION_KINDS: PermissionKind[] = [
-  'camera',
-  'motion',
-  'notifications',
-  'alarms',
-  'screenTime',
-];
 
 export function PermissionList(): ReactElement {
   const context = useAppContext();
@@ -34,7 +25,7 @@ export function PermissionList(): ReactElement {
   function formatCheckResult(): string | undefined {
     if (hasReadFailed) return 'The last check failed.';
     if (checkedAt === null) return undefined;
-    return `Checked at ${formatClockTime(toTimeOfDay(checkedAt), is24HourClock)}.`;
+    return `Checked at ${formatLocalTime(checkedAt, is24HourClock)}.`;
   }
 
   return (

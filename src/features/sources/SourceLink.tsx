@@ -7,19 +7,12 @@ import { Icon } from '~/components/Icon';
 import { PressableScale } from '~/components/PressableScale';
 import { formatCitation } from '~/domain/source';
 import type { RootNavigation } from '~/navigation/routeTypes';
-import type { ColorRole } from '~/theme/colors';
 import { sizes } from '~/theme/tokens';
 
 import { getSource } from './sourceCatalog';
 
-interface SourceLinkProps {
-  sourceId: string;
-  /** Pass `onSky` over a sky. */
-  color?: ColorRole;
-}
-
 /** The citation beside a research figure. Opens the source in a sheet. */
-export function SourceLink({ sourceId, color = 'accent' }: SourceLinkProps): ReactElement {
+export function SourceLink({ sourceId }: { sourceId: string }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const citation = formatCitation(getSource(sourceId));
   return (
@@ -29,8 +22,8 @@ export function SourceLink({ sourceId, color = 'accent' }: SourceLinkProps): Rea
       onPress={() => navigation.navigate('SourceDetail', { sourceId })}
       style={styles.link}
     >
-      <Icon name="book-outline" size={15} color={color} />
-      <AppText variant="footnoteStrong" color={color} style={styles.citation}>
+      <Icon name="book-outline" size={15} color="accent" />
+      <AppText variant="footnoteStrong" color="accent" style={styles.citation}>
         {citation}
       </AppText>
     </PressableScale>

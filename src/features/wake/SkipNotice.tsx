@@ -16,7 +16,7 @@ export function SkipNotice(): ReactElement | null {
       icon="flame-outline"
       title="Mission skipped"
       message={formatSkipMessage(event, is24HourClock)}
-      action={{ label: 'Got it', onPress: () => store.setState({ skippedWakeEvent: null }) }}
+      action={{ label: 'Dismiss', onPress: () => store.setState({ skippedWakeEvent: null }) }}
     />
   );
 }

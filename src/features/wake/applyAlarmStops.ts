@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { startOfSecond } from 'date-fns/startOfSecond';
 
 import type { Alarm } from '~/domain/alarm';
-import { appendWakeEvents } from '~/domain/dueWakeEvents';
+import { appendWakeEvents, disableFiredAlarms } from '~/domain/dueWakeEvents';
 import { getRecordedTime } from '~/domain/time';
 import {
   createWakeEvent,
@@ -14,7 +14,6 @@ import type { AlarmSchedulerStatus, AlarmStop } from '~/services/alarmScheduler'
 import type { AppContext } from '~/state/appContext';
 
 import { reportLatestSkip, skipWakeEvents } from './skipWakeEvents';
-import { disableFiredAlarms } from './updateWakeEvents';
 
 const DISMISSAL_TIMEOUT_MINUTES = 5;
 

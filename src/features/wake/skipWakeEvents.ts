@@ -2,6 +2,8 @@ import type { WakeEvent } from '~/domain/wakeEvent';
 import type { AppStore } from '~/state/appStore';
 import { selectActiveWakeEvent } from '~/state/selectors';
 
+import { getMissionAttempt } from './missionProgress';
+
 /** Resolves as skipped each pending event for which `shouldSkip` returns true. */
 export function skipWakeEvents(store: AppStore, shouldSkip: (event: WakeEvent) => boolean): void {
   if (selectActiveWakeEvent(store.getState()) === null) return;
@@ -14,7 +16,7 @@ export function skipWakeEvents(store: AppStore, shouldSkip: (event: WakeEvent) =
   if (skippedIds.size === 0) return;
 
   function toSkippedEvent(event: WakeEvent): WakeEvent {
-    const repsDone = missionProgress?.wakeEventId === event.id ? missionProgress.repsDone : 0;
+    const { repsDone } = getMissionAttempt(event, missionProgress);
     return { ...event, outcome: 'skipped', repsDone };
   }
 

@@ -1,30 +1,16 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Alarm } from '~/domain/alarm';
-import { isOneTimeAlarm } from '~/domain/alarmSchedule';
-import { appendWakeEvents, clampActiveSince, listDueWakeEvents } from '~/domain/dueWakeEvents';
+import {
+  appendWakeEvents,
+  clampActiveSince,
+  disableFiredAlarms,
+  listDueWakeEvents,
+} from '~/domain/dueWakeEvents';
 import { isWakeEventExpired, type WakeEvent } from '~/domain/wakeEvent';
 import { readCheckpoint } from '~/features/reconcile/readCheckpoint';
 import type { AppContext } from '~/state/appContext';
 
 import { reportLatestSkip, skipWakeEvents } from './skipWakeEvents';
-
-/** Disables each one-time alarm that has an event in `dueEvents`. Returns `alarms` itself if none has. */
-export function disableFiredAlarms(alarms: Alarm[], dueEvents: readonly WakeEvent[]): Alarm[] {
-  function hasFired(alarm: Alarm): boolean {
-    return (
-      alarm.enabled &&
-      isOneTimeAlarm(alarm) &&
-      dueEvents.some((event) => event.alarmId === alarm.id)
-    );
-  }
-  if (!alarms.some(hasFired)) return alarms;
-  return alarms.map((alarm) =>
-    hasFired(alarm)
-      ? { ...alarm, enabled: false, systemAlarmId: null, refusalReason: null }
-      : alarm,
-  );
-}
 
 /** Creates the wake events that came due since `wakeCheckpoint`, and skips the expired ones. */
 export function updateWakeEvents({ services, store }: AppContext): void {

@@ -2,13 +2,13 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { getMorningOutcomes, type MorningOutcome } from '~/domain/streak';
-import { getRecordedDate, getRecordedTime, listLastSevenDays, toLocalDate } from '~/domain/time';
-import { formatClockTime } from '~/domain/timeFormat';
+import { getRecordedDate, listLastSevenDays, toLocalDate } from '~/domain/time';
+import { formatRecordedTime } from '~/domain/timeFormat';
 import type { WakeEvent } from '~/domain/wakeEvent';
 import { formatCompletedAttempt } from '~/features/mission/missionPresentation';
 
 export function formatSkipMessage({ scheduledAt }: WakeEvent, is24HourClock: boolean): string {
-  const time = formatClockTime(getRecordedTime(scheduledAt), is24HourClock);
+  const time = formatRecordedTime(scheduledAt, is24HourClock);
   const day = format(parseISO(getRecordedDate(scheduledAt)), 'EEEE d MMMM');
   return `The ${time} mission on ${day} wasn’t finished, so your streak is 0.`;
 }
@@ -19,10 +19,7 @@ export function formatCompletion(event: WakeEvent, is24HourClock: boolean): stri
     missionType: event.completedMissionType ?? event.missionType,
     repsDone: event.repsDone,
   };
-  const time = formatClockTime(
-    getRecordedTime(event.completedAt ?? event.scheduledAt),
-    is24HourClock,
-  );
+  const time = formatRecordedTime(event.completedAt ?? event.scheduledAt, is24HourClock);
   return `${formatCompletedAttempt(attempt)}, done at ${time}`;
 }
 

@@ -5,7 +5,7 @@ import type { VisionModule, VisionRect } from '../../../modules/daymark-vision';
 /** Identifiers in the taxonomy of VNClassifyImageRequest. */
 const GLASS_LABELS = ['drinking_glass', 'cup', 'mug'] as const;
 
-/** The full frame, and a center crop in which a small glass fills more of the image. */
+/** The full frame, and a central crop in which a small glass fills more of the image. */
 const IMAGE_REGIONS: readonly VisionRect[] = [
   { x: 0, y: 0, width: 1, height: 1 },
   { x: 0.15, y: 0.25, width: 0.7, height: 0.5 },

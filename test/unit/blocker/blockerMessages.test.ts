@@ -50,7 +50,7 @@ describe('getReasonError', () => {
 
   it('reports a long reason at once', () => {
     expect(getReasonError('a'.repeat(201), false)).toBe(
-      'Keep it to 200 characters. That’s 1 character too many.',
+      'Use 200 characters or fewer. This reason has 201.',
     );
   });
 });

@@ -1,5 +1,6 @@
 import { getHistoryDay, listHistoryDays } from '~/domain/history';
-import { presentDay, presentWakeEvent } from '~/features/history/dayPresentation';
+import { presentWakeEvent } from '~/features/history/dayDetailPresentation';
+import { presentDay } from '~/features/history/dayPresentation';
 import { buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildEscapeUse, buildLedgerEntry } from '~test/builders/blockerBuilders';
 import { buildHistoryRecords, buildNightEvent } from '~test/builders/historyBuilders';

@@ -1,6 +1,7 @@
 import { getFigureJoints } from '~/domain/exerciseFigure';
+import { EXERCISES } from '~/domain/mission';
 
-import { buildExerciseFrames, EXERCISES } from './poseFrames';
+import { buildExerciseFrames } from './poseFrames';
 
 it.each(EXERCISES)('keeps every %s joint within x 0.13 to 0.87 and y 0.46 to 0.85', (exercise) => {
   const frames = buildExerciseFrames(exercise, { repCount: 1, repMs: 8000 });

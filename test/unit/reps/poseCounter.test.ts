@@ -1,4 +1,5 @@
 import { getFigureJoints } from '~/domain/exerciseFigure';
+import { EXERCISES } from '~/domain/mission';
 import { mapJoints, POSE_PERTURBATIONS } from '~test/fakes/posePerturbations';
 
 import {
@@ -6,7 +7,6 @@ import {
   buildFrames,
   concatFrames,
   countReps,
-  EXERCISES,
   runPoseCounter,
 } from './poseFrames';
 

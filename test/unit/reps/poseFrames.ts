@@ -3,9 +3,7 @@ import { createPoseCounter } from '~/domain/reps/poseCounter';
 
 const FRAME_INTERVAL_MS = 1000 / 15;
 
-export const EXERCISES = ['squat', 'jumpingJack', 'pushUp'];
-
-/** `getJoints` receives the depth, which runs from 0 to `maxDepth` and back once a rep. */
+/** `getJoints` receives the depth, which runs from 0 to `maxDepth` and back once per rep. */
 export function buildFrames(
   getJoints,
   { repCount = 5, repMs = 1200, maxDepth = 1, aspectRatio = FIGURE_ASPECT_RATIO } = {},

@@ -1,11 +1,10 @@
+import { EXERCISES } from '~/domain/mission';
 import { createRepDetector } from '~/domain/reps/repDetector';
 import {
   buildHandheldSample,
   buildPoseFrame,
   SIMULATED_REP_MS,
 } from '~test/fakes/simulatedMovement';
-
-import { EXERCISES } from './poseFrames';
 
 const SAMPLE_INTERVAL_MS = 20;
 const FRAME_INTERVAL_MS = 60;

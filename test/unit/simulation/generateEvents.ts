@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { TIME_ZONES } from '~test/timeZone';
 
-/** More than one year needs. */
+/** Exceeds the number of events that one simulated year consumes. */
 const EVENT_COUNT = 4000;
 
 const index = fc.nat(3);

@@ -38,7 +38,7 @@ export function CheckInPicker({ onStart, onClose }: CheckInPickerProps): ReactEl
       }
     >
       <EmptyState dayPhase="day" {...presentCheckInOffer(creditSeconds, minutesPerCheckIn)} />
-      <SectionLabel>Activity</SectionLabel>
+      <SectionLabel>Mission</SectionLabel>
       <MissionPicker missionType={missionType} onChange={setMissionType} />
     </ClosableScreen>
   );

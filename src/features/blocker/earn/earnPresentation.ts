@@ -20,7 +20,7 @@ export function formatTodayTotals(entries: readonly LedgerEntry[], today: LocalD
   return `Today: ${toWholeMinutes(totals.earnedSeconds)} min earned, ${toWholeMinutes(totals.spentSeconds)} min spent.`;
 }
 
-/** Says what a check-in will earn, and why if that is less than `minutesPerCheckIn`. */
+/** Describes `creditSeconds`, with the reason if it is less than `minutesPerCheckIn`. */
 export function presentCheckInOffer(
   creditSeconds: number,
   minutesPerCheckIn: number,
@@ -35,7 +35,7 @@ export function presentCheckInOffer(
     message:
       creditMinutes < minutesPerCheckIn
         ? `${limit}, so this check-in adds ${creditMinutes} instead of ${minutesPerCheckIn}.`
-        : 'Finish one activity in front of the camera, and the time is yours.',
+        : 'Finish one mission in front of the camera, and the time is yours.',
   };
 }
 

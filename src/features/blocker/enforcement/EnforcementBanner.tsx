@@ -18,7 +18,7 @@ function selectPermissionMessage({ permissions, stepErrors }: AppState): string 
     : 'Screen Time access is off. Your settings are saved, and apply once you allow it.';
 }
 
-/** Says why the saved settings are not in effect, and offers the fix. */
+/** Shows why the stored settings are not enforced, with the recovery action. */
 export function EnforcementBanner(): ReactElement | null {
   const context = useAppContext();
   const enforcement = useAppStore(selectEnforcement);

@@ -21,7 +21,7 @@ function readPlan({ services, store }: AppContext): BlockPlan {
   return getBlockPlan(selectBlockRecords(state), state.usageSession, services.clock.getNow());
 }
 
-/** Returns true if the apps may be open only while a monitor runs that shields them again. */
+/** Returns true if the shield may be lifted only after a monitor that restores it has started. */
 function isAccessLimited({ services, store }: AppContext): boolean {
   const { kind } = getBlockState(selectBlockRecords(store.getState()), services.clock.getNow());
   return kind === 'earnOpen' || kind === 'escaped';

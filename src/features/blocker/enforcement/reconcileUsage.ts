@@ -71,7 +71,7 @@ export async function renewSession(context: AppContext): Promise<void> {
   const usageSession = { ...plannedSession, id: services.createId() };
   await startMissingMonitors(services.blockEnforcer, createSessionMonitors(usageSession));
   debitUsage(context);
-  // After a timeout the queue moves on, so a later run can have replaced the session by now.
+  // After a timeout the queue starts its next task, which can have replaced the session by now.
   const isSuperseded = store.getState().usageSession?.id !== state.usageSession?.id;
   if (!isSuperseded && isSessionRequired(context)) store.setState({ usageSession });
 }

@@ -14,7 +14,7 @@ const RING_SIZE = 232;
 const ANNOUNCEMENT_INTERVAL_SECONDS = 10;
 
 interface HoldButtonProps extends HoldTimer {
-  /** False draws the button muted. It stays pressable, so that the caller can say what is missing. */
+  /** If false, the button is dimmed but pressable, so that the caller can show a validation error. */
   isReady: boolean;
 }
 

@@ -1,21 +1,17 @@
 import { findReasonIssue, MAX_REASON_LENGTH, MIN_REASON_LENGTH } from '~/domain/escapeUse';
-import { countCharacters, formatCount } from '~/domain/text';
+import { getMaxLengthError } from '~/domain/text';
 
 import { type BlockStatus, formatStatusTime } from '../blockStatusPresentation';
 
 /** A short reason is an error only after `hasSubmitted`, because every reason starts short. */
 export function getReasonError(reason: string, hasSubmitted: boolean): string | null {
-  const issue = findReasonIssue(reason);
-  if (issue === 'tooLong') {
-    const excess = formatCount(countCharacters(reason) - MAX_REASON_LENGTH, 'character');
-    return `Keep it to ${MAX_REASON_LENGTH} characters. That’s ${excess} too many.`;
+  if (hasSubmitted && findReasonIssue(reason) === 'tooShort') {
+    return `Write at least ${MIN_REASON_LENGTH} characters first.`;
   }
-  return issue === 'tooShort' && hasSubmitted
-    ? `Write at least ${MIN_REASON_LENGTH} characters first.`
-    : null;
+  return getMaxLengthError(reason, MAX_REASON_LENGTH, 'reason');
 }
 
-/** Says why the escape hatch cannot be used in `status`. Returns null if it can. */
+/** Describes why the escape hatch cannot be used in `status`. Returns null if it can. */
 export function presentEscapeNotice(
   status: BlockStatus,
 ): { title: string; message: string } | null {

@@ -12,7 +12,7 @@ import { isWindowEnforced } from '../blockerActions';
 import { selectBlockRecords } from '../blockerSelectors';
 import { startMissingMonitors } from '../enforcement/reconcileMonitors';
 
-/** The escape's minutes run from before its monitors start, so a slower start is abandoned. */
+/** ESCAPE_MINUTES includes the time that the monitors take to start, so a slower start fails. */
 const MONITOR_START_TIMEOUT_MS = 10_000;
 
 export type EscapeResult = 'opened' | 'refused' | 'failed';

@@ -6,7 +6,7 @@ import { useAppStore } from '~/hooks/useAppStore';
 import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
 
 import { confirmBlockChanges, isWindowEnforced, saveBlockConfig } from '../blockerActions';
-import { getWindowError, SETTINGS_LOCKED_ERROR } from '../selection/selectionPresentation';
+import { getWindowError, SETTINGS_LOCKED_ERROR } from './windowPresentation';
 
 interface WindowEditor {
   draft: WindowSettings;

@@ -12,7 +12,7 @@ const EMPTY_STATE_BY_MODE = {
   earn: {
     dayPhase: 'day',
     title: 'Earn your scroll',
-    message: 'The apps you choose stay shielded until you earn minutes with a quick activity.',
+    message: 'The apps you choose stay shielded until you earn minutes with a quick mission.',
   },
   hard: {
     dayPhase: 'night',

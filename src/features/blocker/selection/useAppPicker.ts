@@ -6,7 +6,8 @@ import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useAppContext } from '~/hooks/useAppContext';
 
 import { confirmBlockChanges, saveBlockConfig } from '../blockerActions';
-import { getSelectionError, SETTINGS_LOCKED_ERROR } from './selectionPresentation';
+import { getSelectionError } from './selectionPresentation';
+import { SETTINGS_LOCKED_ERROR } from '../hardBlock/windowPresentation';
 
 interface AppPicker {
   isOpen: boolean;

@@ -12,7 +12,7 @@ const PROMPTS = {
   failed: { title: 'The camera didn’t start', message: 'Another app may be using it.' },
   permissionMissing: {
     title: 'Camera access is off',
-    message: 'Daymark needs it to read your code. No picture is saved.',
+    message: 'Daymark needs it to read your code. No photo is saved.',
   },
 };
 

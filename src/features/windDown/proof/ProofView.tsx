@@ -10,7 +10,7 @@ import { CodeProof } from './CodeProof';
 import { FaceDownProof } from './FaceDownProof';
 import { ProofAlternatives } from './ProofAlternatives';
 
-/** An unattended proof must not drain the battery that the morning alarm needs. */
+/** Limits battery use if the proof is never completed. */
 const KEEP_AWAKE_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 
 interface ProofViewProps {

@@ -20,7 +20,7 @@ import { formatRunOutcome, presentSleep } from './goodNightPresentation';
 import { ResearchNote } from '../ResearchNote';
 import type { RunResult } from './runActions';
 
-/** The phone is put away with this view open; it must not still be there in the morning. */
+/** The device is usually locked on this view, which must not be shown at the next unlock. */
 const CLOSE_TIMEOUT_MINUTES = 60;
 
 export function GoodNightView({ nightDate, completedAt }: RunResult): ReactElement {

@@ -23,7 +23,7 @@ const READ_TIMEOUT_MS = 8000;
 const PROMPTS = {
   initial: {
     title: 'Point at a code',
-    message: 'Pick one that stays in the room where your phone sleeps, and hold steady.',
+    message: 'Choose one that stays in the room where your phone sleeps, and hold steady.',
   },
   timedOut: {
     title: 'No code read yet',

@@ -1,4 +1,4 @@
-import { countCharacters, normalizeText, parseWholeNumber } from '~/domain/text';
+import { getMaxLengthError, normalizeText, parseWholeNumber } from '~/domain/text';
 import {
   MAX_STEP_MINUTES,
   MAX_STEP_TEXT_LENGTH,
@@ -73,10 +73,8 @@ export function moveStep(
 }
 
 function getTextError(text: string): string | null {
-  const length = countCharacters(text);
-  if (length === 0) return 'Say what to do in this step, or remove it.';
-  if (length <= MAX_STEP_TEXT_LENGTH) return null;
-  return `Use ${MAX_STEP_TEXT_LENGTH} characters or fewer. This step has ${length}.`;
+  if (normalizeText(text) === '') return 'Say what to do in this step, or remove it.';
+  return getMaxLengthError(text, MAX_STEP_TEXT_LENGTH, 'step');
 }
 
 export function parseStepDraft({ text, minutesText }: StepDraft): ParsedStepDraft {

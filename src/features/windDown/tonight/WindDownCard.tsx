@@ -5,18 +5,8 @@ import { MetricCard } from '~/components/MetricCard';
 import { useAppStore } from '~/hooks/useAppStore';
 import type { RootNavigation } from '~/navigation/routeTypes';
 
-import type { TonightPresentation } from './tonightPresentation';
+import { presentWindDownCard } from './tonightPresentation';
 import { useTonight } from './useTonight';
-
-function getCardText(
-  tonight: TonightPresentation | null,
-  isSetUp: boolean,
-): { value: string; caption: string } {
-  if (!isSetUp) return { value: 'Not set', caption: 'Plan your evening' };
-  if (tonight === null) return { value: 'Off', caption: 'Your routine is saved' };
-  const isMissVisible = tonight.isLastNightMissed && tonight.phase === 'upcoming';
-  return { value: tonight.time, caption: isMissVisible ? 'Last night missed' : tonight.status };
-}
 
 export function WindDownCard(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
@@ -27,7 +17,7 @@ export function WindDownCard(): ReactElement {
       icon="moon"
       tone="night"
       title="Wind-down"
-      {...getCardText(tonight, isSetUp)}
+      {...presentWindDownCard(tonight, isSetUp)}
       onPress={() => navigation.navigate('Tabs', { screen: 'WindDown' })}
     />
   );

@@ -1,11 +1,13 @@
 import { findNightEvent, findOpenNightDate, type NightEvent } from '~/domain/nightEvent';
 import { getCurrentNight, getNight, type Night } from '~/domain/nightSchedule';
 import { formatCount } from '~/domain/text';
-import { getRecordedTime, toLocalDate, toTimeOfDay } from '~/domain/time';
+import { toLocalDate, toTimeOfDay } from '~/domain/time';
 import {
   type ClockTimeParts,
   formatClockTime,
   formatDuration,
+  formatLocalTime,
+  formatRecordedTime,
   formatTimeUntil,
   getClockTimeParts,
 } from '~/domain/timeFormat';
@@ -72,7 +74,7 @@ export function presentTonight(
       return { phase: 'inProgress', status: formatRunPosition(windDownRun) };
     }
     if (completedAt !== null) {
-      const completionTime = formatClockTime(getRecordedTime(completedAt), is24HourClock);
+      const completionTime = formatRecordedTime(completedAt, is24HourClock);
       return { phase: 'done', status: `Done at ${completionTime}` };
     }
     return {
@@ -86,10 +88,21 @@ export function presentTonight(
     day: night.date > toLocalDate(now) ? 'Tomorrow' : 'Tonight',
     timeParts: getClockTimeParts(startTime, is24HourClock),
     time: formatClockTime(startTime, is24HourClock),
-    openingTime: formatClockTime(toTimeOfDay(night.opensAt), is24HourClock),
+    openingTime: formatLocalTime(night.opensAt, is24HourClock),
     isLastNightMissed:
       windDownRun === null &&
       completedAt === null &&
       findNightEvent(nightEvents, lastNight.date)?.outcome === 'missed',
   };
+}
+
+/** Returns the figure and caption of Home's card. */
+export function presentWindDownCard(
+  tonight: TonightPresentation | null,
+  isSetUp: boolean,
+): { value: string; caption: string } {
+  if (!isSetUp) return { value: 'Not set', caption: 'Plan your evening' };
+  if (tonight === null) return { value: 'Off', caption: 'Your routine is saved' };
+  const isMissVisible = tonight.isLastNightMissed && tonight.phase === 'upcoming';
+  return { value: tonight.time, caption: isMissVisible ? 'Last night missed' : tonight.status };
 }
