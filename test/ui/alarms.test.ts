@@ -1,9 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 
-import { openTab, pressControl, renderApp, runAndFlush, typeText } from './renderApp';
+import {
+  openTab,
+  pickTime,
+  pressControl,
+  renderApp,
+  setLifecycleState,
+  typeText,
+} from './renderApp';
 
 async function openAlarmList(alarms, options = {}) {
   const app = await renderApp({ ...options, data: { alarms } });
@@ -15,10 +22,6 @@ async function openNewAlarm(alarms = [], options = {}) {
   const app = await openAlarmList(alarms, options);
   await pressControl('Add alarm');
   return app;
-}
-
-function pickTime(time) {
-  return runAndFlush(() => fireEvent(screen.getByTestId('TimePicker'), 'change', time));
 }
 
 describe('editor', () => {
@@ -182,14 +185,14 @@ describe('list', () => {
     expect(services.permissions.openSettingsCount).toBe(1);
   });
 
-  it('moves no time or weekday when the phone switches to 24-hour time and a Sunday week', async () => {
+  it('keeps each time and weekday when the locale changes to 24-hour time and a Sunday week', async () => {
     const { services } = await openAlarmList([
       buildAlarm({ time: '00:30', weekdays: [4] }),
       buildAlarm({ id: 'alarm-2', time: '12:30', weekdays: [4] }),
     ]);
 
     Object.assign(services.locale.settings, { is24HourClock: true, firstWeekday: 0 });
-    await runAndFlush(() => services.appLifecycle.setState('active'));
+    await setLifecycleState(services, 'active');
 
     expect(screen.getByLabelText('Work, 00:30, Thu, 15 squats')).toBeOnTheScreen();
     expect(screen.getByLabelText('Work, 12:30, Thu, 15 squats')).toBeOnTheScreen();

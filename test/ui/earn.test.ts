@@ -50,7 +50,7 @@ describe('check-in', () => {
     expect(screen.getByLabelText('00:00, Left to spend')).toBeOnTheScreen();
   });
 
-  it('says before it starts that the balance limit reduces the credit', async () => {
+  it('shows the reduced credit near the balance limit before it starts', async () => {
     await renderWithBalance(174);
 
     await pressControl('Check in for 6 min');
@@ -101,7 +101,7 @@ describe('spending', () => {
     expect(screen.getByLabelText('09:00, Left to spend')).toBeOnTheScreen();
   });
 
-  it('says so when the balance runs down by the clock', async () => {
+  it('shows a banner during a wall-clock session', async () => {
     const { blockEnforcer } = await renderWithBalance(9);
 
     await runAndFlush(blockEnforcer.fireThresholdsEarly);

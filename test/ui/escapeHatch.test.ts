@@ -86,15 +86,22 @@ it('does not advance the hold when the wall clock changes', async () => {
   expect(screen.getByLabelText('49 seconds left')).toBeOnTheScreen();
 });
 
-it('starts and cancels the hold with a VoiceOver double tap', async () => {
+it('starts the hold with a VoiceOver double tap', async () => {
   const app = await openEscapeForm();
 
   await fireHoldEvent('accessibilityTap');
   await app.advanceClock(20_000);
   expect(screen.getByLabelText('40 seconds left')).toBeOnTheScreen();
+});
+
+it('cancels the hold with a second VoiceOver double tap', async () => {
+  const app = await openEscapeForm();
+  await fireHoldEvent('accessibilityTap');
+  await app.advanceClock(20_000);
 
   await fireHoldEvent('accessibilityTap');
-  await app.advanceClock(60_000);
+  await app.advanceClock(5000);
+
   expect(screen.getByLabelText('60 seconds left')).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { EXERCISES } from '~/domain/mission';
 
 import { fakeViews } from './fakeViews';
-import { pressControl, renderAppOn, runAndFlush } from './renderApp';
+import { pressControl, renderAppOn, setLifecycleState } from './renderApp';
 import { renderRingingAlarm } from './renderRingingAlarm';
 
 describe('counting', () => {
@@ -25,7 +25,7 @@ describe('counting', () => {
     expect(services.soundPlayer.playedEffects).toEqual(['tick', 'tick']);
   });
 
-  it('asks an absent person to step into view', async () => {
+  it('shows the personAbsent hint with nobody in view', async () => {
     const { advanceClock } = await renderRingingAlarm();
 
     await advanceClock(2000);
@@ -52,7 +52,7 @@ describe('counting', () => {
   it('stops the sensors in the background', async () => {
     const { services } = await renderRingingAlarm();
 
-    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await setLifecycleState(services, 'background');
 
     expect(services.accelerometer.getListenerCount()).toBe(0);
     expect(services.poseStream.getListenerCount()).toBe(0);
@@ -90,7 +90,7 @@ describe('switching missions', () => {
     expect(screen.queryByText('Try another mission')).toBeNull();
   });
 
-  it('starts the other mission from 0 while the alarm keeps sounding', async () => {
+  it('starts the other mission from 0 while the alarm sound continues', async () => {
     const { services } = await openSwitcherAfterFourSquats();
 
     await pressControl('15 push-ups');

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressControl, runAndFlush } from './renderApp';
+import { pickTime, pressControl } from './renderApp';
 import { chooseApps, closePicker, renderBlocker } from './renderBlocker';
 
 const LOCKED_MESSAGE = 'A block has just started. Settings unlock when it ends.';
@@ -15,9 +15,9 @@ async function openWindowEditor() {
   return app;
 }
 
-async function pickTime(segmentName, time) {
+async function pickWindowTime(segmentName, time) {
   await pressControl(segmentName, 'radio');
-  await runAndFlush(() => fireEvent(screen.getByTestId('TimePicker'), 'change', time));
+  await pickTime(time);
 }
 
 describe('window', () => {
@@ -74,8 +74,8 @@ describe('window', () => {
 describe('editor', () => {
   it('saves the hours and the weekdays', async () => {
     await openWindowEditor();
-    await pickTime(/^From/, '09:00');
-    await pickTime(/^To/, '17:30');
+    await pickWindowTime(/^From/, '09:00');
+    await pickWindowTime(/^To/, '17:30');
     await pressControl('Saturday', 'checkbox');
 
     await pressControl('Save');
@@ -88,7 +88,7 @@ describe('editor', () => {
     ['22:14', 'A block lasts at least 15 minutes.'],
   ])('refuses the end time %s and keeps the saved window', async (time, expected) => {
     const { store } = await openWindowEditor();
-    await pickTime(/^To/, time);
+    await pickWindowTime(/^To/, time);
 
     await pressControl('Save');
 
@@ -109,7 +109,7 @@ describe('editor', () => {
 
   it('refuses to save if the saved window starts while it is open', async () => {
     const { jumpClockTo, blockEnforcer } = await openWindowEditor();
-    await pickTime(/^From/, '23:00');
+    await pickWindowTime(/^From/, '23:00');
     await jumpClockTo('2027-01-11T22:00');
 
     await pressControl('Save');
@@ -122,7 +122,7 @@ describe('editor', () => {
 describe('a change that blocks at once', () => {
   it.each([true, false])('saves new hours only if confirmed (%s)', async (isConfirmed) => {
     const { closeDialog, blockEnforcer } = await openWindowEditor();
-    await pickTime(/^From/, '21:00');
+    await pickWindowTime(/^From/, '21:00');
     await pressControl('Save');
 
     await closeDialog(isConfirmed);
@@ -141,7 +141,7 @@ describe('a change that blocks at once', () => {
     expect(screen.getByLabelText('8 h, Until 7:00 AM')).toBeOnTheScreen();
   });
 
-  it('asks before the first selection', async () => {
+  it('requests confirmation of the first selection', async () => {
     const { services } = await renderBlocker({
       now: '2027-01-11T23:00',
       config: { mode: 'hard', selectionToken: null },

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { toLocalDate } from '~/domain/time';
-import { buildWakeEvent } from '~test/builders/alarmBuilders';
+import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { buildEscapeUse, buildLedgerEntry } from '~test/builders/blockerBuilders';
 import { buildNightEvent } from '~test/builders/historyBuilders';
 
-import { openTab, pressControl, renderApp } from './renderApp';
+import { openTab, pressControl, renderApp, setLifecycleState } from './renderApp';
 
 function renderWithHistory() {
   return renderApp({
@@ -33,7 +33,7 @@ describe('Home', () => {
     ['04:00', 'Good morning'],
     ['12:00', 'Good afternoon'],
     ['18:00', 'Good evening'],
-  ])('greets at %s with "%s"', async (time, expectedGreeting) => {
+  ])('at %s, shows the greeting "%s"', async (time, expectedGreeting) => {
     await renderApp({ now: `2027-01-14T${time}:00` });
 
     expect(screen.getByRole('heading', { name: expectedGreeting })).toBeOnTheScreen();
@@ -48,6 +48,14 @@ describe('Home', () => {
     expect(screen.getByLabelText('Future you: Steady')).toBeOnTheScreen();
     expect(screen.getByLabelText('Wake-ups: 1 of 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Nights: 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('leaves no timer running in the background', async () => {
+    const { services } = await renderApp({ data: { alarms: [buildAlarm()] } });
+
+    await setLifecycleState(services, 'background');
+
+    expect(services.clock.getTimerCount()).toBe(0);
   });
 
   it('drops the oldest date from the mood at midnight', async () => {

@@ -3,15 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 import { createFakeServices } from '~test/fakes/fakeServices';
 
-import { pressControl, renderAppOn } from './renderApp';
+import { pressControl, pressControls, renderAppOn } from './renderApp';
 
 function renderFreshInstall(statuses = {}) {
   const permissions = { ...buildPermissionStatuses('undetermined'), ...statuses };
   return renderAppOn(createFakeServices({ permissions }));
-}
-
-async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
 }
 
 async function renderCameraStep(statuses = {}) {
@@ -66,7 +62,7 @@ it.each([
   ['Allow alarms and notifications', 2, ['alarms', 'notifications'], 'System alarms allowed'],
   ['Allow Screen Time', 3, ['screenTime'], 'Screen Time allowed'],
 ])(
-  'prompts and shows the answer after "%s"',
+  'prompts and shows the status after "%s"',
   async (actionLabel, skipCount, expectedKinds, expectedText) => {
     const { services } = await renderCameraStep();
     await pressControls(...Array(skipCount).fill('Skip for now'));

@@ -5,7 +5,7 @@ import { buildBlockConfig } from '~test/builders/blockerBuilders';
 import { buildWindDown } from '~test/builders/windDownBuilders';
 import { buildPermissionStatuses } from '~test/fakes/fakePermissions';
 
-import { openTab, pressControl, renderApp } from './renderApp';
+import { openTab, pressControl, pressControls, renderApp } from './renderApp';
 
 function renderWithoutPermissions(data = {}) {
   return renderApp({
@@ -40,7 +40,7 @@ it.each([
     const { services } = await renderWithoutPermissions();
 
     await openTab(tabTitle);
-    for (const name of controlNames) await pressControl(name);
+    await pressControls(...controlNames);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(services.permissions.promptedKinds).toEqual([]);
@@ -62,7 +62,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('a wake mission rings and asks for the camera', async () => {
+it('rings a wake mission with the camera permission message', async () => {
   const { services, jumpClockTo } = await renderWithoutPermissions();
 
   await jumpClockTo('2027-01-12T07:00:00');

@@ -3,6 +3,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '~/App';
 import type { Exercise } from '~/domain/mission';
+import type { LifecycleState } from '~/services/appLifecycle';
 import { createAppContext } from '~/state/appContext';
 import { createFakeScene, SET_LEAD_IN_MS } from '~test/fakes/fakeScene';
 import {
@@ -62,9 +63,21 @@ export function renderApp(options: FakeDeviceOptions = {}, views = fakeViews) {
   return renderAppOn(createFakeServices({ ...options, data }), views);
 }
 
+export function setLifecycleState(services: FakeServices, state: LifecycleState) {
+  return runAndFlush(() => services.appLifecycle.setState(state));
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = screen.getByRole(role, { name });
   await runAndFlush(() => fireEvent.press(control));
+}
+
+export async function pressControls(...names: (string | RegExp)[]) {
+  for (const name of names) await pressControl(name);
+}
+
+export function pickTime(time: string) {
+  return runAndFlush(() => fireEvent(screen.getByTestId('TimePicker'), 'change', time));
 }
 
 export async function typeText(label: string, text: string) {

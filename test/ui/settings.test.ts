@@ -121,7 +121,7 @@ describe('Erase all', () => {
     expect(screen.getByText('No alarm set')).toBeOnTheScreen();
   });
 
-  it('says that it ends an active Hard Block', async () => {
+  it('warns that it ends an active Hard Block', async () => {
     const { services } = await renderEraseConfirmation();
 
     expect(services.confirmDialog.openRequest.message).toContain(

@@ -29,7 +29,7 @@ it('shows the title, authors, year and claim of a source', async () => {
   expect(screen.getByText(/usually clears within 30 minutes/)).toBeOnTheScreen();
 });
 
-it('says that no study tested the app', async () => {
+it('shows the notice that no study tested the app', async () => {
   await renderSources();
 
   expect(screen.getByText('No study tested Daymark')).toBeOnTheScreen();

@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 
-import { pressControl, renderApp, renderAppOn, runAndFlush } from './renderApp';
+import { pressControl, renderApp, renderAppOn, setLifecycleState } from './renderApp';
 import { renderRingingAlarm } from './renderRingingAlarm';
 
 const COMPLETED_FRIDAY = buildWakeEvent({ scheduledAt: '2027-01-08T07:00:00+01:00' });
 
 describe('ringing', () => {
-  it('acceptance 2: has no control, and keeps sounding after a tap on any text', async () => {
+  it('acceptance 2: has no control, and keeps ringing after a tap on any text', async () => {
     const { services } = await renderRingingAlarm();
 
     screen.getAllByText(/./).forEach((element) => fireEvent.press(element));
@@ -80,7 +80,7 @@ describe('completion', () => {
     expect(screen.getByLabelText('You’re up. 2 day streak')).toBeOnTheScreen();
   });
 
-  it('keeps sounding at 14 of 15 squats', async () => {
+  it('keeps ringing at 14 of 15 squats', async () => {
     const { services, performReps } = await renderRingingAlarm();
 
     await performReps('squat', 14);
@@ -140,7 +140,7 @@ describe('skipping', () => {
 });
 
 describe('without the camera', () => {
-  it('keeps ringing and asks for the camera', async () => {
+  it('keeps ringing while it shows the permission message', async () => {
     const { services } = await renderRingingAlarm({}, { permissions: { camera: 'denied' } });
 
     expect(screen.getByText('Enable camera in Settings')).toBeOnTheScreen();
@@ -152,10 +152,10 @@ describe('without the camera', () => {
       {},
       { permissions: { camera: 'denied' } },
     );
-    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await setLifecycleState(services, 'background');
     services.permissions.statuses.camera = 'granted';
 
-    await runAndFlush(() => services.appLifecycle.setState('active'));
+    await setLifecycleState(services, 'active');
     await performReps('squat', 2);
 
     expect(screen.getByText('2 / 15')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl, runAndFlush } from './renderApp';
+import { pressControl, runAndFlush, setLifecycleState } from './renderApp';
 import { openRun, renderWindDown, scanCode } from './renderWindDown';
 
 const RECORDED_TEXT = 'Monday night recorded';
@@ -17,12 +17,19 @@ async function layFaceDownFor(durationMs) {
 }
 
 describe('charger', () => {
-  it('completes the night when the phone is plugged in, and unsubscribes', async () => {
+  it('completes the night when the phone is plugged in', async () => {
     const { services } = await openProof('charger');
 
     await runAndFlush(() => services.battery.setPluggedIn(true));
 
     expect(screen.getByText(RECORDED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('unsubscribes from the battery after completion', async () => {
+    const { services } = await openProof('charger');
+
+    await runAndFlush(() => services.battery.setPluggedIn(true));
+
     expect(services.battery.getListenerCount()).toBe(0);
   });
 
@@ -37,10 +44,10 @@ describe('charger', () => {
 
   it('passes on unlock if the phone was plugged in while locked', async () => {
     const { services } = await openProof('charger');
-    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await setLifecycleState(services, 'background');
     services.battery.hasCharger = true;
 
-    await runAndFlush(() => services.appLifecycle.setState('active'));
+    await setLifecycleState(services, 'active');
 
     expect(screen.getByText(RECORDED_TEXT)).toBeOnTheScreen();
   });
@@ -90,10 +97,15 @@ describe('face down', () => {
     },
   );
 
-  it('completes the night after 10 seconds, and stops the sensor', async () => {
-    const { services } = await layFaceDownFor(10_100);
+  it('completes the night after 10 seconds', async () => {
+    await layFaceDownFor(10_100);
 
     expect(screen.getByText(RECORDED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('stops the sensor after completion', async () => {
+    const { services } = await layFaceDownFor(10_100);
+
     expect(services.accelerometer.getListenerCount()).toBe(0);
   });
 
@@ -112,7 +124,7 @@ describe('face down', () => {
   it('stops the sensor in the background', async () => {
     const { services } = await layFaceDownFor(2000);
 
-    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await setLifecycleState(services, 'background');
 
     expect(services.accelerometer.getListenerCount()).toBe(0);
   });

@@ -2,12 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAlarm } from '~test/builders/alarmBuilders';
 
-import { pressControl, renderAppOn, runAndFlush } from './renderApp';
+import { pressControl, renderAppOn, runAndFlush, setLifecycleState } from './renderApp';
 import { openRun, renderWindDown } from './renderWindDown';
 
 async function openGoodNight(alarms, options = {}) {
   const app = await openRun({ steps: [] }, { ...options, data: { alarms } });
   await runAndFlush(() => app.services.battery.setPluggedIn(true));
+  return app;
+}
+
+async function openPracticeRun() {
+  const app = await renderWindDown({ steps: [] }, { now: '2027-01-11T12:00:00' });
+  await pressControl('Try a practice run');
   return app;
 }
 
@@ -65,18 +71,22 @@ describe('steps', () => {
 
   it('keeps the timers running while the phone is locked', async () => {
     const { jumpClockTo, services } = await openRun();
-    await runAndFlush(() => services.appLifecycle.setState('background'));
+    await setLifecycleState(services, 'background');
     await jumpClockTo('2027-01-11T22:03:30');
 
-    await runAndFlush(() => services.appLifecycle.setState('active'));
+    await setLifecycleState(services, 'active');
 
     expect(screen.getByLabelText('3:30 left')).toBeOnTheScreen();
   });
 
-  it('labels a practice run and records nothing', async () => {
-    const { services, store } = await renderWindDown({ steps: [] }, { now: '2027-01-11T12:00:00' });
-    await pressControl('Try a practice run');
+  it('labels a practice run', async () => {
+    await openPracticeRun();
+
     expect(screen.getByText('Practice')).toBeOnTheScreen();
+  });
+
+  it('records nothing for a practice run', async () => {
+    const { services, store } = await openPracticeRun();
 
     await runAndFlush(() => services.battery.setPluggedIn(true));
 
@@ -95,7 +105,7 @@ describe('steps', () => {
     expect(services.soundPlayer.activeLoops).toHaveLength(1);
   });
 
-  it('says that a run left open past the night has ended', async () => {
+  it('shows a run as ended after its night closes', async () => {
     const { jumpClockTo } = await openRun();
 
     await jumpClockTo('2027-01-12T08:00:00');
@@ -156,14 +166,17 @@ describe('good night', () => {
   it.each([
     [{ alarms: 'denied', notifications: 'denied' }, 'An alarm isn’t scheduled', 'Allow alarms'],
     [{ camera: 'denied' }, 'Missions need the camera', 'Allow camera'],
-  ])('with permissions %j, shows "%s" and its fix', async (permissions, title, actionLabel) => {
-    const { services } = await openGoodNight([buildEveningAlarm()], { permissions });
+  ])(
+    'with permissions %j, shows "%s" and its recovery action',
+    async (permissions, title, actionLabel) => {
+      const { services } = await openGoodNight([buildEveningAlarm()], { permissions });
 
-    await pressControl(actionLabel);
+      await pressControl(actionLabel);
 
-    expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(services.permissions.openSettingsCount).toBe(1);
-  });
+      expect(screen.getByText(title)).toBeOnTheScreen();
+      expect(services.permissions.openSettingsCount).toBe(1);
+    },
+  );
 
   it('warns about silent mode if alarms ring as notifications', async () => {
     await openGoodNight([buildEveningAlarm()], { permissions: { alarms: 'unavailable' } });

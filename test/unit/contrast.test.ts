@@ -1,3 +1,4 @@
+import { chartColors } from '~/theme/chartColors';
 import { palettes, tones } from '~/theme/colors';
 import { skies } from '~/theme/skies';
 
@@ -39,6 +40,17 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
     expect(getContrastRatio(colors.inputBorder, colors.surface)).toBeGreaterThanOrEqual(3);
   });
 });
+
+it.each(['light', 'dark'])(
+  'has at least 3:1 for the chart bars in the %s scheme',
+  (colorScheme) => {
+    const ratios = Object.values(chartColors[colorScheme]).map((color) =>
+      getContrastRatio(color, palettes[colorScheme].surface),
+    );
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(3);
+  },
+);
 
 it.each(Object.entries(skies))(
   'has at least 4.5:1 for text on the upper sky and ground of %s',

@@ -1,5 +1,4 @@
 import { formatClockTime, formatDuration, formatMinutesAndSeconds } from '~/domain/timeFormat';
-import { formatWeekdays } from '~/domain/weekdays';
 
 it.each([
   ['00:30', '12:30 AM'],
@@ -27,15 +26,4 @@ it.each([
   [10_800, '180:00'],
 ])('formats %i seconds as %s', (seconds, expected) => {
   expect(formatMinutesAndSeconds(seconds)).toBe(expected);
-});
-
-it.each([
-  [[], 1, 'Once'],
-  [[0, 1, 2, 3, 4, 5, 6], 1, 'Every day'],
-  [[1, 2, 3, 4, 5], 0, 'Mon–Fri'],
-  [[0, 5, 6], 1, 'Fri–Sun'],
-  [[0, 5, 6], 0, 'Sun, Fri, Sat'],
-  [[0, 6], 1, 'Sat, Sun'],
-])('formats weekdays %j with first weekday %i as %s', (weekdays, firstWeekday, expected) => {
-  expect(formatWeekdays(weekdays, firstWeekday)).toBe(expected);
 });

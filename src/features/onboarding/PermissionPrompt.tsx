@@ -19,7 +19,7 @@ interface PermissionPromptProps {
   onContinue: () => void;
 }
 
-/** Offers `request` until each of its permissions has an answer, then shows the answers. */
+/** Offers `request` until each of its permissions is determined, then shows the statuses. */
 export function PermissionPrompt({ request, onContinue }: PermissionPromptProps): ReactElement {
   const styles = useStyles();
   const context = useAppContext();

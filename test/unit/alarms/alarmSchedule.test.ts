@@ -1,4 +1,4 @@
-import { assert, constantFrom, date, oneof, property, subarray } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getNextOccurrence, listOccurrences } from '~/domain/alarmSchedule';
 import { toLocalDate } from '~/domain/time';
@@ -58,24 +58,24 @@ it.each([
 });
 
 describe('in every time zone', () => {
-  const timeZones = constantFrom(...TIME_ZONES);
-  const instants = date({
+  const timeZones = fc.constantFrom(...TIME_ZONES);
+  const instants = fc.date({
     min: new Date('2027-01-01'),
     max: new Date('2028-12-31'),
     noInvalidDate: true,
   });
-  const transitionTimes = constantFrom('00:00', '00:30', '01:45', '02:00', '02:15', '23:30');
-  const times = oneof(
+  const transitionTimes = fc.constantFrom('00:00', '00:30', '01:45', '02:00', '02:15', '23:30');
+  const times = fc.oneof(
     transitionTimes,
     instants.map((instant) => instant.toISOString().slice(11, 16)),
   );
 
   it('returns a later instant on a selected weekday', () => {
-    assert(
-      property(
+    fc.assert(
+      fc.property(
         timeZones,
         times,
-        subarray(EVERY_DAY, { minLength: 1 }),
+        fc.subarray(EVERY_DAY, { minLength: 1 }),
         instants,
         (timeZone, time, weekdays, after) => {
           setTimeZone(timeZone);
@@ -91,8 +91,8 @@ describe('in every time zone', () => {
   });
 
   it('fires a daily alarm exactly once on each date of a year', () => {
-    assert(
-      property(timeZones, times, (timeZone, time) => {
+    fc.assert(
+      fc.property(timeZones, times, (timeZone, time) => {
         setTimeZone(timeZone);
 
         const occurrences = listOccurrences(

@@ -140,7 +140,7 @@ describe.each(ENFORCERS)('Earn on the %s enforcer', (enforcer) => {
       expect(device.getBalanceSeconds()).toBe(660);
     });
 
-    it('has 15:00 after a credit of 900 s, 16 usage minutes and a credit of 900 s', async () => {
+    it('does not debit usage past the budget from the next credit', async () => {
       const device = await launchAndTerminate({ balanceMinutes: 15 });
       device.screenTime.setCallbackDelivery('lost');
       await device.simulateUsage(15);

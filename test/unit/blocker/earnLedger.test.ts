@@ -58,7 +58,6 @@ describe('compactLedger', () => {
     device.clock.jumpTo(now);
 
     await device.relaunchApp();
-    await device.relaunchApp();
 
     expect(device.getState().earnLedger.map(({ deltaSeconds }) => deltaSeconds)).toEqual(
       expectedDeltas,

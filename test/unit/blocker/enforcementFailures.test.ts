@@ -2,9 +2,7 @@ import { completeCheckIn } from '~/features/blocker/blockerActions';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { DEFAULT_DATA } from '~/state/storageCatalog';
 
-import { launchBlocker } from './launchBlocker';
-
-const IN_WINDOW = { mode: 'hard', now: '2027-01-11T23:00' };
+import { IN_WINDOW, launchBlocker } from './launchBlocker';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
@@ -82,10 +80,15 @@ describe('hanging framework', () => {
     return { device, resumeStarts };
   }
 
-  it('stores the credit and reports the timeout', async () => {
+  it('stores the credit', async () => {
     const { device } = await checkInUntilTimeout();
 
     expect(JSON.parse(device.storage.getItem('earnLedger'))).toMatchObject([{ deltaSeconds: 900 }]);
+  });
+
+  it('reports the timeout', async () => {
+    const { device } = await checkInUntilTimeout();
+
     expect(device.getState().stepErrors.blocker).toMatch(/^TimeoutError/);
   });
 

@@ -109,7 +109,7 @@ describe.each(ENFORCERS)('Hard Block 22:00–07:00, Mon–Fri, on the %s enforce
       expect(device.sampleShield('2027-01-12T00:04:59', '2027-01-12T00:05')).toEqual([false, true]);
     });
 
-    it('is not cut short by the usage thresholds of its window', async () => {
+    it('is not ended early by the usage thresholds of its window', async () => {
       const device = await escapeAndTerminate('2027-01-11T23:00');
       device.screenTime.setCallbackDelivery('repeated');
 
@@ -124,7 +124,7 @@ describe.each(ENFORCERS)('Hard Block 22:00–07:00, Mon–Fri, on the %s enforce
     });
 
     it.each(['23:09', '23:30'])(
-      'is over if the clock is set back from %s to 23:01',
+      'expires if the clock is set back from %s to 23:01',
       async (time) => {
         const device = await escapeAndTerminate('2027-01-11T23:00');
         device.clock.jumpTo(`2027-01-11T${time}`);
@@ -136,7 +136,7 @@ describe.each(ENFORCERS)('Hard Block 22:00–07:00, Mon–Fri, on the %s enforce
       },
     );
 
-    it('stays over after a reboot with the clock set back', async () => {
+    it('stays expired after a reboot with the clock set back', async () => {
       const device = await escapeAndTerminate('2027-01-11T23:00');
       device.clock.jumpTo('2027-01-11T23:30');
       await device.relaunchApp();
@@ -168,7 +168,7 @@ describe.each(ENFORCERS)('Hard Block 22:00–07:00, Mon–Fri, on the %s enforce
       expect(device.sampleShield('2027-01-11T23:11')).toEqual([true]);
     });
 
-    it('is over at a launch at 23:10:00 if it began at 23:00 and its callback is lost', async () => {
+    it('is expired at a launch at 23:10:00 if it began at 23:00 and its callback is lost', async () => {
       const device = await escapeAndTerminate('2027-01-11T23:00');
       device.screenTime.setCallbackDelivery('lost');
       device.clock.jumpTo('2027-01-11T23:10:00');

@@ -10,6 +10,9 @@ import { launchApp, waitUntilIdle } from '~test/launchApp';
 /** `native` is the real adapter on a fake of its library. `fake` is FakeBlockEnforcer. */
 export const ENFORCERS = ['native', 'fake'];
 
+/** The options of a launch inside a Hard Block window. */
+export const IN_WINDOW = { mode: 'hard', now: '2027-01-11T23:00' };
+
 /** Launches the app on Monday 11 January 2027. `config` overrides buildBlockConfig(). */
 export async function launchBlocker(
   enforcer,

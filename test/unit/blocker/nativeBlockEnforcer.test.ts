@@ -7,9 +7,8 @@ import {
   createFakeDeviceActivity,
 } from '~test/fakes/libraries/fakeDeviceActivity';
 
-import { launchBlocker } from './launchBlocker';
+import { IN_WINDOW, launchBlocker } from './launchBlocker';
 
-const IN_WINDOW = { mode: 'hard', now: '2027-01-11T23:00' };
 const WRITE_FUNCTION_NAMES = [
   'blockSelection',
   'resetBlocks',
@@ -73,7 +72,7 @@ describe('permission', () => {
     expect(device.getState().permissions.screenTime).toBe('undetermined');
   });
 
-  it('is noticed when it is revoked while the app runs', async () => {
+  it('updates the store when it is revoked while the app runs', async () => {
     const device = await launchBlocker('native');
 
     await device.runAndWait(() =>
@@ -110,7 +109,7 @@ describe('shield', () => {
     await expect(enforcer.shield()).rejects.toThrow('unshielded');
   });
 
-  it('says how it lifts in Earn mode', async () => {
+  it('shows the check-in credit in Earn mode', async () => {
     const device = await launchBlocker('native');
 
     await device.saveConfig({ minutesPerCheckIn: 20 });
@@ -121,7 +120,7 @@ describe('shield', () => {
     });
   });
 
-  it('says when it lifts in Hard Block mode', async () => {
+  it('shows the window end in Hard Block mode', async () => {
     const device = await launchBlocker('native', IN_WINDOW);
 
     expect(device.screenTime.userDefaults.get('shieldConfiguration')).toMatchObject({
@@ -132,17 +131,31 @@ describe('shield', () => {
 });
 
 describe('monitors', () => {
-  it('stops a monitor without its end action, and keeps one whose id has the same prefix', async () => {
+  async function stopFirstOfTwoMonitors() {
     const { library, enforcer } = createEnforcer();
     await enforcer.applySelection('feed');
     await enforcer.startMonitor(buildMonitor('usage-1'));
     await enforcer.startMonitor(buildMonitor('usage-10'));
     library.simulateUsageMinute();
-
     await enforcer.stopMonitor('usage-1');
+    return enforcer;
+  }
+
+  it('does not run the end action of a stopped monitor', async () => {
+    const enforcer = await stopFirstOfTwoMonitors();
 
     expect(enforcer.isShieldActive()).toBe(false);
+  });
+
+  it('discards the reports of a stopped monitor', async () => {
+    const enforcer = await stopFirstOfTwoMonitors();
+
     expect(enforcer.listUsageReports('usage-1')).toEqual([]);
+  });
+
+  it('keeps the reports of a monitor whose id starts with that of a stopped one', async () => {
+    const enforcer = await stopFirstOfTwoMonitors();
+
     expect(enforcer.listUsageReports('usage-10')).toEqual([
       { minute: 1, reportedAt: new Date('2027-01-11T12:01') },
     ]);

@@ -19,7 +19,7 @@ it.each([
   [[1, 1], [0, 0], '1 of 1 wake-up in the last 7 days.'],
   [[0, 0], [0, 1], '0 of 1 night in the last 7 days.'],
   [[0, 0], [0, 0], 'No wake-ups or nights to count in the last 7 days.'],
-])('restates wake counts %j and night counts %j', (wakePair, nightPair, expectedMessage) => {
+])('formats wake counts %j and night counts %j', (wakePair, nightPair, expectedMessage) => {
   const [wakeCounts, nightCounts] = [wakePair, nightPair].map(
     ([completedCount, scheduledCount]) => ({ completedCount, scheduledCount }),
   );

@@ -52,7 +52,7 @@ describe('presentDay', () => {
     });
   });
 
-  it('fails a morning with one skip among two wake events', () => {
+  it('marks a morning as failed with one skip among two wake events', () => {
     const { morning } = presentRecords({
       wakeEvents: [buildWakeEvent(), buildWakeEvent({ alarmId: 'alarm-2', outcome: 'skipped' })],
     });
@@ -89,7 +89,7 @@ describe('presentWakeEvent', () => {
     expect(presentWakeEvent(buildWakeEvent(overrides), false).label).toBe(expectedLabel);
   });
 
-  it('names an event without a label', () => {
+  it('uses the default label for an empty label', () => {
     expect(presentWakeEvent(buildWakeEvent({ label: '' }), false).title).toBe('7:00 AM · Alarm');
   });
 });

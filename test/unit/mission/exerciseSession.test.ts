@@ -86,7 +86,7 @@ it.each([
   expect(getState()).toMatchObject({ repsDone: 0, hint: expectedHint });
 });
 
-describe('the hold', () => {
+describe('hold mode', () => {
   it('counts no reps', () => {
     const { getState, performSquats } = startSquatSession({
       isMotionPermitted: false,

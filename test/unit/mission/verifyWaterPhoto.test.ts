@@ -14,8 +14,10 @@ it.each([
 
 it('returns false if the capture fails', async () => {
   const camera = { captureFrame: () => Promise.reject(new Error('Capture failed')) };
+  const detector = createFakeGlassDetector();
+  detector.result = { label: 'cup', confidence: 1 };
 
-  expect(await verifyWaterPhoto(camera, createFakeGlassDetector())).toBe(false);
+  expect(await verifyWaterPhoto(camera, detector)).toBe(false);
 });
 
 it('releases the frame if the classifier fails', async () => {

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 
 import { selectBalanceSeconds } from '~/features/blocker/blockerSelectors';
 import { selectStreak } from '~/state/selectors';
-
-import { canDeriveRings, findOpenEscape, hasRung } from './model';
 import {
   getEventKey,
   isShieldExpected,
   MINUTE_MS,
   recountBalanceMinutes,
   recountStreak,
-} from './recount';
+} from '~test/unit/referenceRules';
+
+import { canDeriveRings, findOpenEscape, hasRung } from './model';
 
 function assertUnique(keys, message) {
   assert.equal(new Set(keys).size, keys.length, message);

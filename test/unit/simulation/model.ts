@@ -1,6 +1,5 @@
 import { DEFAULT_DATA } from '~/state/storageCatalog';
-
-import { getEventKey, MINUTE_MS, recountBalanceMinutes } from './recount';
+import { getEventKey, MINUTE_MS, recountBalanceMinutes } from '~test/unit/referenceRules';
 
 /** Creates the record of what really happened, which the invariants compare with the app's state. */
 export function createModel() {

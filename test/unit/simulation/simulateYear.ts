@@ -1,11 +1,11 @@
 import { createFakeServices } from '~test/fakes/fakeServices';
 import { TIME_ZONES } from '~test/timeZone';
+import { DAY_MS } from '~test/unit/referenceRules';
 
 import { faultHandlers } from './faultHandlers';
 import { generateEvents } from './generateEvents';
 import { lifecycleHandlers, terminateApp } from './lifecycleHandlers';
 import { createModel } from './model';
-import { DAY_MS } from './recount';
 import { setDeviceTimeZone, timeHandlers } from './timeHandlers';
 import { userHandlers } from './userHandlers';
 import { verifyReconciliation } from './verifyReconciliation';

@@ -1,8 +1,8 @@
 import { setTimeZone } from '~test/timeZone';
+import { DAY_MS, getOccurrenceKey, listFireTimes, MINUTE_MS } from '~test/unit/referenceRules';
 
 import { leaveApp, terminateApp } from './lifecycleHandlers';
 import { markEscapeInterrupted, recordRing, recordTimeChange } from './model';
-import { DAY_MS, getOccurrenceKey, listFireTimes, MINUTE_MS } from './recount';
 
 const AUTO_LOCK_TIMEOUT_MS = 30 * MINUTE_MS;
 

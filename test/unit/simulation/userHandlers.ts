@@ -10,11 +10,11 @@ import { saveWindDown } from '~/features/windDown/setup/saveWindDown';
 import { selectActiveWakeEvent } from '~/state/selectors';
 import { buildAlarm } from '~test/builders/alarmBuilders';
 import { buildWindDown } from '~test/builders/windDownBuilders';
+import { findWindowDate, MINUTE_MS } from '~test/unit/referenceRules';
 import { FIFTEEN_SQUATS } from '~test/unit/wake/launchWithAlarms';
 
 import { leaveApp, openApp, terminateApp } from './lifecycleHandlers';
 import { recordErase } from './model';
-import { findWindowDate, MINUTE_MS } from './recount';
 import { recordElapsedTime } from './timeHandlers';
 import { verifyReconciliation } from './verifyReconciliation';
 

@@ -1,4 +1,4 @@
-import { array, assert, constantFrom, integer, property, record } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeStreak } from '~/domain/streak';
 import { toDateTime } from '~/domain/time';
@@ -50,12 +50,12 @@ it('ignores a pending event', () => {
 });
 
 it('counts consecutive completed days in every time zone, across daylight saving', () => {
-  assert(
-    property(
-      constantFrom(...TIME_ZONES),
-      integer({ min: 1, max: 365 }),
-      integer({ min: 1, max: 90 }),
-      integer({ min: 0, max: 23 }),
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...TIME_ZONES),
+      fc.integer({ min: 1, max: 365 }),
+      fc.integer({ min: 1, max: 90 }),
+      fc.integer({ min: 0, max: 23 }),
       (timeZone, firstDay, dayCount, hour) => {
         setTimeZone(timeZone);
         const wakeEvents = Array.from({ length: dayCount }, (_, index) =>
@@ -70,17 +70,19 @@ it('counts consecutive completed days in every time zone, across daylight saving
 });
 
 describe('for any history', () => {
-  const histories = array(
-    record({
-      day: integer({ min: 75, max: 100 }),
-      hour: integer({ min: 0, max: 23 }),
-      outcome: constantFrom('completed', 'completed', 'skipped', 'pending'),
-    }),
-  ).map((entries) => entries.map(({ day, hour, outcome }) => buildEventOn(day, outcome, hour)));
+  const histories = fc
+    .array(
+      fc.record({
+        day: fc.integer({ min: 75, max: 100 }),
+        hour: fc.integer({ min: 0, max: 23 }),
+        outcome: fc.constantFrom('completed', 'completed', 'skipped', 'pending'),
+      }),
+    )
+    .map((entries) => entries.map(({ day, hour, outcome }) => buildEventOn(day, outcome, hour)));
 
   it('does not depend on the order of the events', () => {
-    assert(
-      property(histories, (wakeEvents) => {
+    fc.assert(
+      fc.property(histories, (wakeEvents) => {
         expect(computeStreak([...wakeEvents].reverse())).toEqual(computeStreak(wakeEvents));
       }),
       PROPERTY_OPTIONS,
@@ -88,8 +90,8 @@ describe('for any history', () => {
   });
 
   it('does not change with the time zone', () => {
-    assert(
-      property(histories, constantFrom(...TIME_ZONES), (wakeEvents, timeZone) => {
+    fc.assert(
+      fc.property(histories, fc.constantFrom(...TIME_ZONES), (wakeEvents, timeZone) => {
         const expectedStreak = computeStreak(wakeEvents);
 
         setTimeZone(timeZone);

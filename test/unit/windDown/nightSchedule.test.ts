@@ -1,4 +1,4 @@
-import { assert, constantFrom, date, integer, property } from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getCurrentNight, getNight, listStartedNights } from '~/domain/nightSchedule';
 import { toDateTime } from '~/domain/time';
@@ -51,12 +51,12 @@ describe('getCurrentNight', () => {
 describe('listStartedNights', () => {
   it('lists each night once, however an interval is split', () => {
     const hourMs = 3_600_000;
-    assert(
-      property(
-        constantFrom(...TIME_ZONES),
-        constantFrom('00:00', '00:30', '02:15', '05:59', '06:00', '22:30', '23:59'),
-        date({ min: new Date('2027-01-01'), max: new Date('2027-12-31'), noInvalidDate: true }),
-        integer({ min: 0, max: 720 }),
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...TIME_ZONES),
+        fc.constantFrom('00:00', '00:30', '02:15', '05:59', '06:00', '22:30', '23:59'),
+        fc.date({ min: new Date('2027-01-01'), max: new Date('2027-12-31'), noInvalidDate: true }),
+        fc.integer({ min: 0, max: 720 }),
         (timeZone, startTime, start, splitHours) => {
           setTimeZone(timeZone);
           const split = new Date(start.getTime() + splitHours * hourMs);

@@ -29,7 +29,7 @@ describe('schedule', () => {
     });
   });
 
-  it('titles an alarm that has no label', async () => {
+  it('uses the default title for an empty label', async () => {
     await scheduler.schedule(buildAlarm({ label: '' }));
 
     expect(alarmKit.alarms[0].request.title).toBe('Time to get up');
