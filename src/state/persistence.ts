@@ -78,7 +78,7 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage): Pe
       // First, so that the reset never removes a value that was created after the erase.
       if (isResetPending) resetStorage(storage);
       isResetPending = false;
-      if (storage.getItem(FORMAT_VERSION_KEY) === null) {
+      if (storage.getItem(FORMAT_VERSION_KEY) !== String(FORMAT_VERSION)) {
         storage.setItem(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
       }
       STORAGE_KEYS.filter((key) => unsavedKeys.has(key)).forEach(writeKey);

@@ -2,6 +2,7 @@ import { saveAlarm } from '~/features/alarms/alarmActions';
 import { reconcileState } from '~/features/reconcile/reconcileState';
 import { saveMissionProgress } from '~/features/wake/missionProgress';
 import { createAppContext } from '~/state/appContext';
+import { FORMAT_VERSION } from '~/state/storageCatalog';
 import { buildAlarm, buildWakeEvent } from '~test/builders/alarmBuilders';
 import { createFakeServices } from '~test/fakes/fakeServices';
 import { launchApp } from '~test/launchApp';
@@ -28,6 +29,16 @@ it('writes only missionProgress for a rep', async () => {
   saveMissionProgress(app, { missionType: 'squat', repsDone: 1 });
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual(['missionProgress']);
+});
+
+it('replaces an earlier format version on the next write', () => {
+  const services = createFakeServices();
+  const { store } = createAppContext(services);
+  services.storage.setItem('formatVersion', '0');
+
+  store.setState({ hasCompletedOnboarding: true });
+
+  expect(services.storage.getItem('formatVersion')).toBe(String(FORMAT_VERSION));
 });
 
 describe('a corrupt record', () => {
