@@ -23,7 +23,7 @@ const LAYER_ZONES = LAYERS.flatMap((layer, index) =>
   })),
 );
 
-/** The only hooks that the shared components use. */
+/** The only hooks that a shared component may use. */
 const HOOKS_WITHOUT_STORE_ACCESS = [
   './useAnnouncement.ts',
   './useDeviceViews.ts',

@@ -17,7 +17,7 @@ export type ReadResult =
   | {
       status: 'ready';
       data: StoredData;
-      /** Keys whose value in `data` differs from storage because records were quarantined. */
+      /** Keys whose value in `data` differs from storage and is written back, as after a quarantine. */
       repairedKeys: StorageKey[];
     }
   | { status: 'unreadable' | 'newerFormat' };
