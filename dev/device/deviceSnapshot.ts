@@ -41,7 +41,9 @@ function reviveDates(key: string, value: unknown): unknown {
   return key === 'fireAt' || key === 'stoppedAt' ? new Date(String(value)) : value;
 }
 
-/** The reminder and the Screen Time monitors are not in the snapshot; reconcileState restores them. */
+/**
+ * The reminder and the Screen Time monitors are not in the snapshot; reconcileState restores them.
+ */
 export function restoreDeviceSnapshot(): FakeServices | null {
   const json = localStorage.getItem(SNAPSHOT_KEY);
   if (json === null) return null;

@@ -21,7 +21,9 @@ export const SAMPLE_WIND_DOWN: WindDown = {
   activeSince: toDateTime(SAMPLE_NOW),
 };
 
-/** A phone after 14 days of use, with every permission granted. `options.data` replaces whole keys. */
+/**
+ * A phone after 14 days of use, with every permission granted. `options.data` replaces whole keys.
+ */
 export function buildSampleDevice(options: FakeDeviceOptions = {}): FakeDeviceOptions {
   return {
     now: SAMPLE_NOW,

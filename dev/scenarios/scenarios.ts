@@ -27,7 +27,9 @@ export const SCENARIOS = new Map(
   Object.values(SCENARIO_GROUPS).flatMap((group) => Object.entries(group)),
 );
 
-/** Returns the scenario that the URL names, and removes the name so that a reload keeps the data. */
+/**
+ * Returns the scenario that the URL names, and removes the name so that a reload keeps the data.
+ */
 export function takeScenarioFromUrl(): Scenario | null {
   const name = new URLSearchParams(window.location.search).get('scenario');
   if (name === null) return null;

@@ -11,7 +11,8 @@ interface VerticalGradientProps {
 export function VerticalGradient({ stops }: VerticalGradientProps): ReactElement {
   const gradientId = useId();
   return (
-    // On iOS a Rect sized in percent keeps its first size when the parent resizes; a viewBox scales.
+    // On iOS a Rect sized in percent keeps its first size when the parent resizes; a viewBox
+    // scales.
     <Svg
       width="100%"
       height="100%"

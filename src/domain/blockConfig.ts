@@ -44,7 +44,9 @@ export const minutesPerCheckInSchema = z
 
 export const blockConfigSchema = z
   .object({
-    /** Opaque token from the system picker. Null if nothing is selected, which disables the blocker. */
+    /**
+     * Opaque token from the system picker. Null if nothing is selected, which disables the blocker.
+     */
     selectionToken: z.string().nullable(),
     appCount: z.int().min(0).max(MAX_SELECTION_COUNT),
     categoryCount: z.int().min(0),

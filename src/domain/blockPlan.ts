@@ -30,7 +30,9 @@ export interface BlockPlan {
   monitors: BlockMonitor[];
 }
 
-/** Returns a monitor that shields at `deadline`, and one that repeats its actions a minute later. */
+/**
+ * Returns a monitor that shields at `deadline`, and one that repeats its actions a minute later.
+ */
 function createDeadlineMonitors(
   id: string,
   startedAt: DateTime,

@@ -39,7 +39,9 @@ export function getDueIntervalStart(
   return new Date(current.epochMs - Math.min(elapsedMs, maxLookbackMinutes * MS_PER_MINUTE));
 }
 
-/** Returns the time of `previous` on the wall clock of `current`, which may have been changed since. */
+/**
+ * Returns the time of `previous` on the wall clock of `current`, which may have been changed since.
+ */
 export function getAdjustedCheckpointTime(previous: Checkpoint, current: Checkpoint): Date {
   return getDueIntervalStart(previous, current, Infinity);
 }

@@ -10,7 +10,8 @@ import { createWakeEvent, WAKE_TIMEOUT_MINUTES, type WakeEvent } from './wakeEve
 
 /**
  * If the clock was set back between the checkpoints, moves `alarm.activeSince` back to the time of
- * `previous` on the new clock, since the system rings from then on. Otherwise returns `alarm` itself.
+ * `previous` on the new clock, since the system rings from then on. Otherwise returns `alarm`
+ * itself.
  */
 export function clampActiveSince(
   alarm: Alarm,
@@ -48,7 +49,9 @@ export function listDueWakeEvents(
   );
 }
 
-/** Appends the `candidates` whose id is new, oldest first. Returns `wakeEvents` itself if none is. */
+/**
+ * Appends the `candidates` whose id is new, oldest first. Returns `wakeEvents` itself if none is.
+ */
 export function appendWakeEvents(
   wakeEvents: WakeEvent[],
   candidates: readonly WakeEvent[],
@@ -62,7 +65,10 @@ export function appendWakeEvents(
   return newEvents.length === 0 ? wakeEvents : [...wakeEvents, ...newEvents];
 }
 
-/** Disables each one-time alarm that has an event in `dueEvents`. Returns `alarms` itself if none has. */
+/**
+ * Disables each one-time alarm that has an event in `dueEvents`. Returns `alarms` itself if none
+ * has.
+ */
 export function disableFiredAlarms(alarms: Alarm[], dueEvents: readonly WakeEvent[]): Alarm[] {
   function hasFired(alarm: Alarm): boolean {
     return (

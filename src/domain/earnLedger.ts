@@ -50,7 +50,9 @@ export function sumLedgerByDate(entries: readonly LedgerEntry[]): Map<LocalDate,
   return totalsByDate;
 }
 
-/** Returns the credit of one check-in, reduced so that the balance stays within MAX_BALANCE_MINUTES. */
+/**
+ * Returns the credit of one check-in, reduced so that the balance stays within MAX_BALANCE_MINUTES.
+ */
 export function computeCreditSeconds(balanceSeconds: number, minutesPerCheckIn: number): number {
   const capacitySeconds = Math.max(0, MAX_BALANCE_MINUTES * SECONDS_PER_MINUTE - balanceSeconds);
   return Math.min(minutesPerCheckIn * SECONDS_PER_MINUTE, capacitySeconds);

@@ -39,8 +39,8 @@ export function getEscapeEnd(escapeUse: EscapeUse, window: BlockWindow): Date {
 }
 
 /**
- * Returns true once ESCAPE_MINUTES have passed on either clock. Also true if the clock was set back:
- * Screen Time ends an escape by the wall clock, so it would last longer.
+ * Returns true once ESCAPE_MINUTES have passed on either clock. Also true if the clock was set
+ * back: Screen Time ends an escape by the wall clock, so it would last longer.
  */
 export function isEscapeTimerExpired({ timerStart }: EscapeUse, current: Checkpoint): boolean {
   if (timerStart === undefined) return false;

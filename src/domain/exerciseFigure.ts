@@ -121,7 +121,9 @@ const FIGURES: Record<Exercise, { buildFigure: (depth: number) => Figure; bodyHe
   pushUp: { buildFigure: buildPushUp, bodyHeight: 0.41 },
 };
 
-/** Returns a figure performing `exercise`; `depth` is 0 at the start of a rep and 1 at its far end. */
+/**
+ * Returns a figure performing `exercise`; `depth` is 0 at the start of a rep and 1 at its far end.
+ */
 export function getFigureJoints(exercise: Exercise, depth: number): Required<Joints> {
   const { buildFigure, bodyHeight } = FIGURES[exercise];
   const { nose, left, right } = buildFigure(depth);

@@ -9,7 +9,9 @@ const MIN_FACE_DOWN_Z = 0.9;
 const FILTER_SAMPLE_COUNT = 9;
 /** In g. Raising a level phone by 10 cm in one second peaks at about 0.06. */
 const MAX_REST_DEVIATION = 0.04;
-/** The time at rest after which the countdown is reported as started. It counts towards the total. */
+/**
+ * The time at rest after which the countdown is reported as started. It counts towards the total.
+ */
 const SETTLE_MS = 500;
 /** For this long after the start, the start haptic vibrates the device, so samples are ignored. */
 const HAPTIC_BLANKING_MS = 400;

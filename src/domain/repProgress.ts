@@ -16,7 +16,7 @@ export function createRepProgress(repsDone: number): RepProgress {
   return { repsDone, unseenRepCount: getMaxUnseenRepCount(repsDone) };
 }
 
-/** Returns the repProgress with one more rep, or null if counting it would break the 80% rule. */
+/** Returns `repProgress` with one more rep, or null if counting it would break the 80% rule. */
 export function addRep(repProgress: RepProgress, isPersonSeen: boolean): RepProgress | null {
   const repsDone = repProgress.repsDone + 1;
   const unseenRepCount = repProgress.unseenRepCount + (isPersonSeen ? 0 : 1);

@@ -59,7 +59,10 @@ export function buildJointPath(points: ProjectedJoints): string {
     .join('');
 }
 
-/** Returns the bones, a closed torso and a circular head, for drawing with a fill and a thick stroke. */
+/**
+ * Returns the bones, a closed torso and a circular head, for drawing with a fill and a thick
+ * stroke.
+ */
 export function buildSilhouettePath(points: ProjectedJoints, headRadius: number): string {
   const { nose, leftShoulder, rightShoulder, rightHip, leftHip } = points;
   if (!nose || !leftShoulder || !rightShoulder || !rightHip || !leftHip) return '';

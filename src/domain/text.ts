@@ -38,7 +38,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Returns the message for a `text` of more than `maxLength` characters, or null within the limit. */
+/**
+ * Returns the message for a `text` of more than `maxLength` characters, or null within the limit.
+ */
 export function getMaxLengthError(
   text: string,
   maxLength: number,

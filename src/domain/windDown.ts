@@ -28,7 +28,9 @@ export const windDownSchema = z.object({
 export type WindDown = z.infer<typeof windDownSchema>;
 export type WindDownSettings = Omit<WindDown, 'activeSince'>;
 
-/** Returns the methods other than `method` that can be completed with the registered `codePayload`. */
+/**
+ * Returns the methods other than `method` that can be completed with the registered `codePayload`.
+ */
 export function listAlternativeProofs(
   method: ProofMethod,
   codePayload: string | null,

@@ -26,7 +26,9 @@ export function getStepDeadline(run: WindDownRun): Date | null {
   return step === undefined ? null : addMinutes(run.stepStartedAt, step.minutes);
 }
 
-/** Ends the current step at `endedAt`. Returns `run` itself at the proof, which cannot be skipped. */
+/**
+ * Ends the current step at `endedAt`. Returns `run` itself at the proof, which cannot be skipped.
+ */
 export function endStep(run: WindDownRun, endedAt: Date): WindDownRun {
   if (run.stepIndex >= run.steps.length) return run;
   return { ...run, stepIndex: run.stepIndex + 1, stepStartedAt: toDateTime(endedAt) };
@@ -37,7 +39,9 @@ function endElapsedSteps(run: WindDownRun, now: Date): WindDownRun {
   return deadline === null || deadline > now ? run : endElapsedSteps(endStep(run, deadline), now);
 }
 
-/** Shifts `stepStartedAt` by any clock change between the checkpoints, which preserves the timer. */
+/**
+ * Shifts `stepStartedAt` by any clock change between the checkpoints, which preserves the timer.
+ */
 export function compensateClockChange(
   run: WindDownRun,
   previous: Checkpoint | null,

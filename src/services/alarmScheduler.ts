@@ -52,7 +52,9 @@ export interface AlarmSchedulerStatus {
 /** No method prompts for a permission. */
 export interface AlarmScheduler {
   getStatus(): Promise<AlarmSchedulerStatus>;
-  /** Replaces whatever is scheduled for `alarm.id`. After a refusal, nothing is scheduled for it. */
+  /**
+   * Replaces whatever is scheduled for `alarm.id`. After a refusal, nothing is scheduled for it.
+   */
   schedule(alarm: Alarm): Promise<ScheduleResult>;
   /** Cancels the alarm in both deliveries. Leaves the retry alarm. */
   cancel(alarmId: string): Promise<void>;

@@ -15,7 +15,9 @@ export type ReconcileStep = 'permissions' | 'alarms' | 'blocker' | 'windDown';
 interface TransientState {
   storageStatus: ReadResult['status'];
   hasUnsavedChanges: boolean;
-  /** False until the stored wake events are updated for the current time. Nothing renders before. */
+  /**
+   * False until the stored wake events are updated for the current time. Nothing renders before.
+   */
   hasReconciled: boolean;
   /** The error message of each step whose last run failed. */
   stepErrors: Partial<Record<ReconcileStep, string>>;

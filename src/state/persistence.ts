@@ -23,7 +23,10 @@ const ERASED_DATA: StoredData = {
 export interface Persistence {
   /** Loads the store if it is not loaded yet, then writes every unsaved key. */
   syncStorage(): void;
-  /** Resets the stored properties, removes every key, unknown ones included, and sets `isErasePending`. */
+  /**
+   * Resets the stored properties, removes every key, unknown ones included, and sets
+   * `isErasePending`.
+   */
   eraseStoredData(): void;
 }
 

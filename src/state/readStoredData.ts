@@ -17,7 +17,7 @@ export type ReadResult =
   | {
       status: 'ready';
       data: StoredData;
-      /** Keys whose value in `data` differs from storage and is written back, as after a quarantine. */
+      /** Keys whose value in `data` differs from storage, and must be written back. */
       repairedKeys: StorageKey[];
     }
   | { status: 'unreadable' | 'newerFormat' };

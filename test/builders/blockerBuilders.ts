@@ -4,7 +4,9 @@ import type { EscapeUse } from '~/domain/escapeUse';
 import { type DateTime, SECONDS_PER_MINUTE } from '~/domain/time';
 import { INITIAL_UPTIME_MS } from '~test/fakes/fakeClock';
 
-/** Defaults to Earn mode with 6 apps and 1 category. Its window is 22:00–07:00, Monday to Friday. */
+/**
+ * Defaults to Earn mode with 6 apps and 1 category. Its window is 22:00–07:00, Monday to Friday.
+ */
 export function buildBlockConfig(overrides: Partial<BlockConfig> = {}): BlockConfig {
   return {
     ...DEFAULT_BLOCK_CONFIG,

@@ -64,7 +64,9 @@ function findInterval(
     .find((interval) => interval.end > time && interval.end > interval.start);
 }
 
-/** Simulates the scheduling and usage counting of iOS. It uses no timer, so it needs no running app. */
+/**
+ * Simulates the scheduling and usage counting of iOS. It uses no timer, so it needs no running app.
+ */
 export function createFakeActivityCenter(
   clock: FakeClock,
   isShieldActive: () => boolean,

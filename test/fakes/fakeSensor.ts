@@ -12,7 +12,9 @@ export interface FakeSensor<Value> {
   getListenerCount(): number;
 }
 
-/** Creates a sensor that samples its source every `intervalMs` of `clock` while it has a listener. */
+/**
+ * Creates a sensor that samples its source every `intervalMs` of `clock` while it has a listener.
+ */
 export function createFakeSensor<Value>(
   clock: Clock,
   intervalMs: number,

@@ -44,7 +44,8 @@ export function buildPoseFrame(
 
 /**
  * Returns a sample from a device held upright, with the tremor and sway of a hand. The magnitude
- * dips at `repPhase` 0.25 and peaks at 0.75. `amplitude` 1 crosses both rep thresholds; 0.4 neither.
+ * dips at `repPhase` 0.25 and peaks at 0.75. `amplitude` 1 crosses both rep thresholds; 0.4
+ * neither.
  */
 export function buildHandheldSample(
   repPhase: number,

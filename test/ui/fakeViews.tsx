@@ -10,7 +10,10 @@ function FakeCameraPreview(props: CameraPreviewProps) {
   return <View testID="CameraPreview" {...props} />;
 }
 
-/** Each view exposes its props by test id: `fireEvent(getByTestId('TimePicker'), 'change', '07:30')`. */
+/**
+ * Each view exposes its props by test id: `fireEvent(getByTestId('TimePicker'), 'change',
+ * '07:30')`.
+ */
 export const fakeViews: DeviceViews = {
   CameraPreview: FakeCameraPreview,
   CodeScanner: (props) => <View testID="CodeScanner" {...props} />,

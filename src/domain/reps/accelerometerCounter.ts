@@ -9,7 +9,9 @@ interface AccelerometerCounter {
   addSample(sample: AccelerationSample): boolean;
 }
 
-/** A rep is a dip in magnitude below 0.6 g, then a return above 1.2 g. Reps are 0.5 s or more apart. */
+/**
+ * A rep is a dip in magnitude below 0.6 g, then a return above 1.2 g. Reps are 0.5 s or more apart.
+ */
 export function createAccelerometerCounter(): AccelerometerCounter {
   let hasDipped = false;
   let lastRepMs = -Infinity;

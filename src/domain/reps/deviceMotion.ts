@@ -33,7 +33,9 @@ function smoothSample(previous: AccelerationSample, next: AccelerationSample): A
   };
 }
 
-/** Distinguishes the sustained movement of a handheld device from vibration, which averages to 0. */
+/**
+ * Distinguishes the sustained movement of a handheld device from vibration, which averages to 0.
+ */
 export function createDeviceMotion(): DeviceMotion {
   let smoothed: AccelerationSample | null = null;
   let reference: AccelerationSample | null = null;

@@ -46,7 +46,9 @@ function isTorsoUpright({ shoulder, hip }: BodySide): boolean {
   return !shoulder || !hip || isUpright(shoulder, hip, MAX_TORSO_TILT_DEGREES);
 }
 
-/** Returns the distance between the ankles in torso lengths; a single leg is mirrored at its hip. */
+/**
+ * Returns the distance between the ankles in torso lengths; a single leg is mirrored at its hip.
+ */
 function measureStanceWidth(body: Body): number | undefined {
   const [left, right] = body;
   const torsoLength = averageSides(body, measureTorsoLength);

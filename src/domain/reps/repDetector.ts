@@ -30,8 +30,8 @@ export interface RepDetector {
 }
 
 /**
- * Counts with the accelerometer while the device moves and with the camera while it is still.
- * Both counters always run, so a change of source loses no rep. Device movement and accelerometer reps
+ * Counts with the accelerometer while the device moves and with the camera while it is still. Both
+ * counters always run, so a change of source loses no rep. Device movement and accelerometer reps
  * reset the pose counter, so no rep is counted by both.
  */
 export function createRepDetector(exercise: Exercise): RepDetector {

@@ -22,7 +22,9 @@ interface SoundPickerProps {
   onChange: (sound: AlarmSound) => void;
 }
 
-/** A list row that expands to the sounds. Selecting one previews it; selecting it again stops it. */
+/**
+ * A list row that expands to the sounds. Selecting one previews it; selecting it again stops it.
+ */
 export function SoundPicker({ sound, onChange }: SoundPickerProps): ReactElement {
   const styles = useStyles();
   const { clock, soundPlayer } = useServices();

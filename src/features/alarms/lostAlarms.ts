@@ -31,7 +31,9 @@ export function hasUnobservedOccurrence({ services, store }: AppContext): boolea
     .some((event) => foregroundedAt === null || isWakeEventExpired(event, now));
 }
 
-/** Clears the `systemAlarmId` of each lost alarm, so that its due occurrences create no wake event. */
+/**
+ * Clears the `systemAlarmId` of each lost alarm, so that its due occurrences create no wake event.
+ */
 export async function markLostAlarms({ services, store }: AppContext): Promise<void> {
   const status = await services.alarmScheduler.getStatus();
   const { alarms } = store.getState();

@@ -8,7 +8,9 @@ import type { AppStore } from '~/state/appStore';
 
 const SYSTEM_ERROR: ScheduleResult = { systemAlarmId: null, refusalReason: 'systemError' };
 
-/** Matches `alarm` by identity: the result does not apply to an edit made while it was scheduled. */
+/**
+ * Matches `alarm` by identity: the result does not apply to an edit made while it was scheduled.
+ */
 function storeScheduleResult(store: AppStore, alarm: Alarm, result: ScheduleResult): void {
   if (
     alarm.systemAlarmId === result.systemAlarmId &&

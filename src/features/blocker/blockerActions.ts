@@ -22,7 +22,9 @@ export function isWindowEnforced(
   );
 }
 
-/** Asks for confirmation if `changes` would lock the settings at once. Resolves to true otherwise. */
+/**
+ * Asks for confirmation if `changes` would lock the settings at once. Resolves to true otherwise.
+ */
 export async function confirmBlockChanges(
   context: AppContext,
   changes: Partial<BlockConfig>,

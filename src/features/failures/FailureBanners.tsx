@@ -17,7 +17,9 @@ const STEP_FAILURES: { step: ReconcileStep; title: string }[] = [
   { step: 'permissions', title: 'Couldn’t check permissions' },
 ];
 
-/** One banner per current storage, scheduling or reconciliation failure. Shown on Home and Settings. */
+/**
+ * One banner per current storage, scheduling or reconciliation failure. Shown on Home and Settings.
+ */
 export function FailureBanners(): ReactElement {
   const context = useAppContext();
   const alarms = useAppStore((state) => state.alarms);

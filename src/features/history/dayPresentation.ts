@@ -27,7 +27,9 @@ export interface DayPresentation {
   accessibilityLabel: string;
 }
 
-/** Returns "Today", "Yesterday" or "Tue 12 Jan", with the year if it differs from that of `today`. */
+/**
+ * Returns "Today", "Yesterday" or "Tue 12 Jan", with the year if it differs from that of `today`.
+ */
 function formatDayTitle(date: LocalDate, today: LocalDate): string {
   const dayStart = parseISO(date);
   const todayStart = parseISO(today);

@@ -29,7 +29,9 @@ function projectFigure(exercise: Exercise, depth: number): ProjectedJoints {
   );
 }
 
-/** A figure that repeats `exercise` in the view of a propped-up phone. Animates on the UI thread. */
+/**
+ * A figure that repeats `exercise` in the view of a propped-up phone. Animates on the UI thread.
+ */
 export function CoachFigure({ exercise }: { exercise: Exercise }): ReactElement {
   const { colors } = useTheme();
   const keyframes = useMemo(

@@ -27,7 +27,9 @@ export interface ExerciseState {
 interface ExerciseSession {
   /** Changes only when a displayed value changes, not on every frame. */
   store: StoreApi<ExerciseState>;
-  /** Runs the sensors until the returned function is called. Progress carries over between calls. */
+  /**
+   * Runs the sensors until the returned function is called. Progress carries over between calls.
+   */
   startSensors(isMotionPermitted: boolean): Unsubscribe;
 }
 

@@ -37,7 +37,8 @@ export function startReconciliation(context: AppContext): Unsubscribe {
   function restartTimer(): void {
     cancelTimer?.();
     const nowMs = clock.getNow().getTime();
-    // Measured from the start of the last run, so that a deadline that passes during it is not lost.
+    // Measured from the start of the last run, so that a deadline that passes during it is not
+    // lost.
     const deadline = getNextDeadline(store.getState(), min([lastRunAt, nowMs]));
     if (deadline !== null) {
       cancelTimer = clock.setTimeout(runReconciliation, Math.max(0, deadline.getTime() - nowMs));

@@ -26,8 +26,8 @@ const NATIVE_CLEANUPS: Record<FeatureStep, NativeCleanup> = {
 };
 
 /**
- * The native part of Erase all for `step`. Does nothing if the user has configured the feature again
- * since the erase: its reconciliation then replaces the previous native state.
+ * The native part of Erase all for `step`. Does nothing if the user has configured the feature
+ * again since the erase: its reconciliation then replaces the previous native state.
  */
 export async function clearNativeState(
   { services, store }: AppContext,

@@ -17,7 +17,9 @@ import { reportLatestSkip, skipWakeEvents } from './skipWakeEvents';
 
 const DISMISSAL_TIMEOUT_MINUTES = 5;
 
-/** A stop proves that its alarm rang, also where a time zone or clock change hides the occurrence. */
+/**
+ * A stop proves that its alarm rang, also where a time zone or clock change hides the occurrence.
+ */
 function listLoggedEvents(alarms: readonly Alarm[], stops: readonly AlarmStop[]): WakeEvent[] {
   return alarms.flatMap((alarm) =>
     stops

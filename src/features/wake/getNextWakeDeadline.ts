@@ -9,7 +9,9 @@ import { selectActiveWakeEvent } from '~/state/selectors';
 /** Must be well below RETRY_DELAY_SECONDS. */
 const RETRY_POSTPONE_INTERVAL_SECONDS = 10;
 
-/** Returns the next time at which an alarm fires, an event expires or the retry alarm is postponed. */
+/**
+ * Returns the next time at which an alarm fires, an event expires or the retry alarm is postponed.
+ */
 export function getNextWakeDeadline(state: AppState, now: Date): Date | null {
   const activeEvent = selectActiveWakeEvent(state);
   if (activeEvent === null) return findNearestOccurrence(state.alarms, now)?.fireAt ?? null;

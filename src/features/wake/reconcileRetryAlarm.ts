@@ -18,7 +18,9 @@ import { updateWakeEvents } from './updateWakeEvents';
 /** Below this output volume the in-app sound does not replace the system alarm. */
 const MIN_AUDIBLE_VOLUME = 0.1;
 
-/** Returns a retry alarm RETRY_DELAY_SECONDS after `after`, or null if `event` has expired by then. */
+/**
+ * Returns a retry alarm RETRY_DELAY_SECONDS after `after`, or null if `event` has expired by then.
+ */
 function createRetryAlarm(event: WakeEvent, after: Date): RetryAlarm | null {
   const { alarmId, scheduledAt, label, sound } = event;
   const fireAt = addSeconds(after, RETRY_DELAY_SECONDS);

@@ -4,7 +4,10 @@ import { getCurrentNight } from '~/domain/nightSchedule';
 import { getStepDeadline } from '~/domain/windDownRun';
 import type { AppState } from '~/state/appStore';
 
-/** Returns the first time strictly after `now` at which a step ends or a night opens, starts or closes. */
+/**
+ * Returns the first time strictly after `now` at which a step ends or a night opens, starts or
+ * closes.
+ */
 export function getNextWindDownDeadline(
   { windDown, windDownRun }: AppState,
   now: Date,

@@ -52,7 +52,9 @@ export async function launchBlocker(
     saveConfig: (changes) => runAndWait(() => saveBlockConfig(device.app, changes)),
     openEscapeHatch: (reason = 'Need the address') =>
       runAndWait(() => openEscapeHatch(device.app, reason)),
-    /** Uses a selected app until it is shielded, for at most `maxMinutes`. Returns the minutes used. */
+    /**
+     * Uses a selected app until it is shielded, for at most `maxMinutes`. Returns the minutes used.
+     */
     async simulateUsage(maxMinutes) {
       let minuteCount = 0;
       while (minuteCount < maxMinutes && (await runAndWait(screenTime.simulateUsageMinute))) {

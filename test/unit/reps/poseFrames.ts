@@ -20,7 +20,9 @@ export function buildExerciseFrames(exercise, options) {
   return buildFrames((depth) => getFigureJoints(exercise, depth), options);
 }
 
-/** Interpolates linearly from `startPose` to `peakPose`: [x, y] by joint name, in a square image. */
+/**
+ * Interpolates linearly from `startPose` to `peakPose`: [x, y] by joint name, in a square image.
+ */
 export function buildInterpolatedFrames(startPose, peakPose) {
   function getJoints(depth) {
     const entries = Object.entries(startPose).map(([name, [x, y]]) => {

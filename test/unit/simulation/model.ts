@@ -1,19 +1,23 @@
 import { DEFAULT_DATA } from '~/state/storageCatalog';
 import { getEventKey, MINUTE_MS, recountBalanceMinutes } from '~test/unit/referenceRules';
 
-/** Creates the record of what really happened, which the invariants compare with the app's state. */
+/** Creates the record of the actual events, which the invariants compare with the app's state. */
 export function createModel() {
   return {
     /** Real time since the start. No clock change or reboot affects it. */
     elapsedMs: 0,
     rungOccurrenceKeys: new Set(),
     firedOneTimeAlarmIds: new Set(),
-    /** The system's rings since the last reconciliation, unless a later event hid them from the app. */
+    /**
+     * The system's rings since the last reconciliation, unless a later event hid them from the app.
+     */
     recentRings: [],
     /** The state at the last reconciliation, and at the last one whose writes succeeded. */
     previousState: DEFAULT_DATA,
     savedState: DEFAULT_DATA,
-    /** Time zone changes, clock changes and reboots since `savedState`. A second can hide the first. */
+    /**
+     * Time zone changes, clock changes and reboots since `savedState`. A second can hide the first.
+     */
     timeChangeCount: 0,
     /** True if the process ended with unsaved changes since `savedState`. */
     hasLostWrites: false,
@@ -29,7 +33,9 @@ export function findOpenEscape({ lastEscape, elapsedMs }) {
   return isOpen ? lastEscape : null;
 }
 
-/** Returns false if the stored records and the clocks no longer show which occurrences have passed. */
+/**
+ * Returns false if the stored records and the clocks no longer show which occurrences have passed.
+ */
 export function canDeriveRings({ hasLostWrites, timeChangeCount }) {
   return !hasLostWrites && timeChangeCount <= 1;
 }

@@ -14,7 +14,9 @@ const RING_SIZE = 232;
 const ANNOUNCEMENT_INTERVAL_SECONDS = 10;
 
 interface HoldButtonProps extends HoldTimer {
-  /** If false, the button is dimmed but pressable, so that the caller can show a validation error. */
+  /**
+   * If false, the button is dimmed but pressable, so that the caller can show a validation error.
+   */
   isReady: boolean;
 }
 

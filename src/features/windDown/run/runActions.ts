@@ -11,7 +11,9 @@ export interface RunResult {
   completedAt: Date;
 }
 
-/** Starts a run at its first step. Does nothing if one is in progress or the wind-down is disabled. */
+/**
+ * Starts a run at its first step. Does nothing if one is in progress or the wind-down is disabled.
+ */
 export function startRun(context: AppContext): void {
   updateNightRecords(context);
   const { windDown, windDownRun, nightEvents } = context.store.getState();

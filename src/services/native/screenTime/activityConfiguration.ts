@@ -18,7 +18,9 @@ import type { DeviceActivityLibrary } from './deviceActivityLibrary';
 
 /** The id under which the extensions read the selection token. */
 export const SELECTION_ID = 'chosenApps';
-/** The library matches activity names by prefix. With a terminator, no name is a prefix of another. */
+/**
+ * The library matches activity names by prefix. With a terminator, no name is a prefix of another.
+ */
 const NAME_TERMINATOR = '.';
 
 type ActionConfiguration = Parameters<DeviceActivityLibrary['configureActions']>[0];

@@ -20,7 +20,9 @@ const SHIELD_CONTENT_KEY = 'daymarkShieldContent';
 /** After a launch, iOS reports `notDetermined` until it has loaded the user's choice. */
 const AUTHORIZATION_LOAD_TIMEOUT_MS = 2500;
 
-/** Status 3 is `approvedWithDataAccess` of iOS 26.4, which the library returns but does not type. */
+/**
+ * Status 3 is `approvedWithDataAccess` of iOS 26.4, which the library returns but does not type.
+ */
 const PERMISSION_BY_STATUS: Record<AuthorizationStatusType | 3, PermissionStatus> = {
   0: 'undetermined',
   1: 'denied',
