@@ -9,6 +9,7 @@ import { reconcileState } from '~/features/reconcile/reconcileState';
 import { createNativeServices, timeZoneGuard } from '~/services/native/nativeServices';
 import { nativeViews } from '~/services/native/nativeViews';
 import { createAppContext } from '~/state/appContext';
+import { ColorSchemeProvider, useSystemColorScheme } from '~/theme/useTheme';
 
 const RECONCILE_TASK_NAME = 'reconcileState';
 const RECONCILE_INTERVAL_MINUTES = 15;
@@ -23,10 +24,15 @@ defineTask(RECONCILE_TASK_NAME, async () => {
 void registerTaskAsync(RECONCILE_TASK_NAME, { minimumInterval: RECONCILE_INTERVAL_MINUTES });
 
 function Root(): ReactElement {
+  const colorScheme = useSystemColorScheme();
   return createElement(
     SafeAreaProvider,
     { initialMetrics: initialWindowMetrics },
-    createElement(App, { context, views: nativeViews }),
+    createElement(
+      ColorSchemeProvider,
+      { value: colorScheme },
+      createElement(App, { context, views: nativeViews }),
+    ),
   );
 }
 

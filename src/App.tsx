@@ -18,7 +18,7 @@ interface AppProps {
   views: DeviceViews;
 }
 
-/** The entry point supplies the services, the device views and the safe area insets. */
+/** The entry point supplies the services, device views, safe area insets and color scheme. */
 export function App({ context, views }: AppProps): ReactElement {
   useEffect(() => startReconciliation(context), [context]);
   return (

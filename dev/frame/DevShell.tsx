@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type ColorScheme, palettes } from '~/theme/colors';
 import { spacing } from '~/theme/tokens';
-import { ColorSchemeOverride, useTheme } from '~/theme/useTheme';
+import { ColorSchemeProvider, useSystemColorScheme } from '~/theme/useTheme';
 
 import { PhoneScreen } from './PhoneScreen';
 import { StatusIsland } from './StatusIsland';
@@ -18,7 +18,7 @@ const HOME_BUTTON_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 /** A phone frame beside the control panel on a wide window; the bare screen at phone size. */
 export function DevShell(): ReactElement {
   const { width, height } = useWindowDimensions();
-  const systemScheme = useTheme().colorScheme;
+  const systemScheme = useSystemColorScheme();
   const [schemeOverride, setSchemeOverride] = useState<ColorScheme | null>(null);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   const colorScheme = schemeOverride ?? systemScheme;
@@ -27,7 +27,7 @@ export function DevShell(): ReactElement {
     !isFramed && height <= MAX_HOME_BUTTON_PHONE_HEIGHT ? HOME_BUTTON_INSETS : FACE_ID_INSETS;
 
   return (
-    <ColorSchemeOverride value={colorScheme}>
+    <ColorSchemeProvider value={colorScheme}>
       <View
         style={[
           styles.window,
@@ -51,7 +51,7 @@ export function DevShell(): ReactElement {
           </View>
         )}
       </View>
-    </ColorSchemeOverride>
+    </ColorSchemeProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palettes } from '~/theme/colors';
 import { columnStyle, spacing } from '~/theme/tokens';
-import { ColorSchemeOverride } from '~/theme/useTheme';
+import { ColorSchemeProvider } from '~/theme/useTheme';
 
 interface FullScreenLayoutProps {
   /** Fills the screen behind the content: a Sky or a camera. */
@@ -17,7 +17,7 @@ interface FullScreenLayoutProps {
 export function FullScreenLayout({ backdrop, children }: FullScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeProvider value="dark">
       <StatusBar style="light" />
       <View style={styles.screen}>
         <View style={StyleSheet.absoluteFill}>{backdrop}</View>
@@ -29,7 +29,7 @@ export function FullScreenLayout({ backdrop, children }: FullScreenLayoutProps):
           {children}
         </ScrollView>
       </View>
-    </ColorSchemeOverride>
+    </ColorSchemeProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { skies } from '~/theme/skies';
 import { columnStyle, spacing } from '~/theme/tokens';
-import { ColorSchemeOverride } from '~/theme/useTheme';
+import { ColorSchemeProvider } from '~/theme/useTheme';
 
 import { Sky } from './Sky';
 
@@ -30,7 +30,7 @@ export function HorizonLayout({
 }: HorizonLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeProvider value="dark">
       <StatusBar style="light" />
       <ScrollView
         bounces={false}
@@ -45,7 +45,7 @@ export function HorizonLayout({
           {children}
         </View>
       </ScrollView>
-    </ColorSchemeOverride>
+    </ColorSchemeProvider>
   );
 }
 

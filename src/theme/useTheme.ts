@@ -3,12 +3,16 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type ColorScheme, type Palette, palettes } from './colors';
 
-/** Fixes the scheme of a subtree, such as the always-dark mission. Null follows the system. */
-export const ColorSchemeOverride = createContext<ColorScheme | null>(null);
+/** Sets the scheme of a subtree: the system's at the root, and dark for a mission. */
+export const ColorSchemeProvider = createContext<ColorScheme>('light');
+
+/** Call it once, at the entry point; each call subscribes to the system's appearance. */
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
 
 export function useTheme(): { colorScheme: ColorScheme; colors: Palette } {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colorScheme = useContext(ColorSchemeOverride) ?? systemScheme;
+  const colorScheme = useContext(ColorSchemeProvider);
   return { colorScheme, colors: palettes[colorScheme] };
 }
 

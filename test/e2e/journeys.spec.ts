@@ -88,3 +88,14 @@ test('completes a wind-down on the charger', async ({ page }) => {
 
   await expect(phone.getByText('Thursday night recorded')).toBeVisible();
 });
+
+test('follows a change of the system appearance', async ({ page }) => {
+  const { phone } = await openSimulator(page, 'windDownDone');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(phone.getByRole('heading', { name: 'Wind-down' })).toHaveCSS(
+    'color',
+    'rgb(244, 240, 232)',
+  );
+});
