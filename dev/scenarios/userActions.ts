@@ -41,6 +41,8 @@ export async function pressControl(...labels: (string | RegExp)[]): Promise<void
   for (const label of labels) {
     const control = await findByLabel(label);
     control.scrollIntoView({ block: 'nearest' });
+    // A control that was just enabled ignores presses until its effects have run.
+    await waitForRender();
     control.click();
     await waitForRender();
   }

@@ -81,7 +81,7 @@ test('earns 15 minutes with a check-in', async ({ page }) => {
 test('completes a wind-down on the charger', async ({ page }) => {
   const { phone, panel, pressInApp, pressInPanel } = await openSimulator(page, 'windDownTonight');
   await pressInApp('Start wind-down');
-  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) await pressInApp('Next step');
+  await pressInPanel('+10 min');
 
   await panel.getByRole('tab', { name: 'Night' }).click();
   await pressInPanel('Plugged in');
