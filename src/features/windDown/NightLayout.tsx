@@ -7,7 +7,7 @@ import { Sky } from '~/components/Sky';
 import { spacing } from '~/theme/tokens';
 
 const NIGHT_SKY = (
-  <Sky dayPhase="night" horizonY={0.79} celestialBody={{ x: 0.87, y: 0.155, radius: 18 }} />
+  <Sky dayPhase="night" horizonY={0.83} celestialBody={{ x: 0.87, y: 0.155, radius: 18 }} />
 );
 
 interface NightLayoutProps {
