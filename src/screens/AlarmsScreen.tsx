@@ -31,12 +31,11 @@ export function AlarmsScreen({ navigation }: TabScreenProps<'Alarms'>): ReactEle
       }
     >
       <UnsavedChangesBanner />
+      {alarms.length > 0 && <NotificationDeliveryNotice />}
       {sortAlarms(alarms).map((alarm) => (
         <AlarmRow key={alarm.id} alarm={alarm} onEdit={() => openEditor(alarm.id)} />
       ))}
-      {alarms.length > 0 ? (
-        <NotificationDeliveryNotice />
-      ) : (
+      {alarms.length === 0 && (
         <EmptyState
           dayPhase="morning"
           title="No alarm set"
